@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Top layer first. A layer may import only the layers after it. */
 const LAYERS = ['screens', 'components', 'hooks', 'context', 'state', 'services', 'domain'];
@@ -58,6 +58,10 @@ module.exports = defineConfig([
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
     rules: {
       ...restrictImports([]),
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { SPACING } from '../../theme/metrics';
+
+interface ButtonRowProps {
+  buttons: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>[];
+}
+
+/** Tonal buttons that share a line, and stack when they do not fit. */
+export function ButtonRow({ buttons }: ButtonRowProps) {
+  return (
+    <View style={styles.row}>
+      {buttons.map((button) => (
+        <Button key={button.label} variant="tonal" style={styles.button} {...button} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.medium },
+  button: { flexGrow: 1 },
+});

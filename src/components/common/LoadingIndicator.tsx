@@ -1,0 +1,20 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../theme/metrics';
+import { useAppTheme } from '../../theme/theme';
+
+export function LoadingIndicator() {
+  const { colors } = useAppTheme();
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.primary}
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { padding: SPACING.extraLarge },
+});

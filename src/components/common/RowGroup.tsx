@@ -1,0 +1,19 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card whose children are separated by dividers. */
+export function RowGroup({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card hasPadding={false}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

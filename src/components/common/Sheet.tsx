@@ -1,0 +1,105 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+import { useServices } from '../../context/ServicesContext';
+import { isContactBounce } from '../../domain/doubleTap';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useAppTheme } from '../../theme/theme';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The content of a route that is presented over the previous one. */
+export function Sheet({ title, subtitle, children, footer, scrollRef }: SheetProps) {
+  const { colors } = useAppTheme();
+  const { clock } = useServices();
+  const { contentWidth, isLargeText, isShort } = useLayoutMetrics();
+  const insets = useSafeAreaInsets();
+  const closeSheet = useGoBack();
+  const [openedAt] = useState(clock.getNow);
+
+  function handleBackdropPress() {
+    if (!isContactBounce(openedAt, clock.getNow())) closeSheet();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <ThemedText role="heading" variant={isLargeText ? 'heading' : 'title'}>
+          {title}
+        </ThemedText>
+        {!!subtitle && <ThemedText color="onSurfaceVariant">{subtitle}</ThemedText>}
+      </View>
+      <IconButton isRound label="Close" icon="close" color="surfaceVariant" onPress={closeSheet} />
+    </View>
+  );
+  const panelStyle = {
+    width: contentWidth + 2 * SPACING.large,
+    marginTop: insets.top + SPACING.small,
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.background,
+    borderColor: colors.outlineVariant,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={handleBackdropPress}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.panel, panelStyle]}
+        onAccessibilityEscape={closeSheet}
+      >
+        {!isShort && header}
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          {isShort && header}
+          <View style={styles.content}>
+            {children}
+            {isShort && footer}
+          </View>
+        </ScrollView>
+        {!isShort && footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.large,
+    borderTopRightRadius: RADIUS.large,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.small,
+    padding: SPACING.large,
+    paddingBottom: SPACING.medium,
+  },
+  titles: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.extraSmall },
+  content: { gap: SPACING.medium, paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { HeaderFrame } from './HeaderFrame';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+import { useGoBack } from '../../hooks/useGoBack';
+import { SPACING } from '../../theme/metrics';
+
+interface StackHeaderProps {
+  title: string;
+  subtitle?: string;
+}
+
+export function StackHeader({ title, subtitle }: StackHeaderProps) {
+  const goBack = useGoBack();
+  return (
+    <HeaderFrame>
+      <View style={styles.row}>
+        <IconButton isRound label="Go back" icon="chevron-back" onPress={goBack} />
+        <View style={styles.titles}>
+          <ThemedText role="heading" variant="heading">
+            {title}
+          </ThemedText>
+          {!!subtitle && <ThemedText variant="secondary">{subtitle}</ThemedText>}
+        </View>
+      </View>
+    </HeaderFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.medium },
+  titles: { flex: 1 },
+});

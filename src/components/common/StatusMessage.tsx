@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from './Icon';
+import { IconTile, type IconTone } from './IconTile';
+import { ThemedText } from './ThemedText';
+import { SPACING } from '../../theme/metrics';
+
+interface StatusMessageProps {
+  icon: IconName;
+  tone?: IconTone;
+  title: string;
+  message: string;
+}
+
+/** An icon, a title and one line of text, for an empty or failed state. */
+export function StatusMessage({ icon, tone, title, message }: StatusMessageProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile isRound name={icon} tone={tone} size={72} />
+      <ThemedText isCentered role="heading" variant="heading" style={styles.title}>
+        {title}
+      </ThemedText>
+      <ThemedText isCentered color="onSurfaceVariant">
+        {message}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.extraSmall,
+    paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.extraLarge,
+  },
+  title: { marginTop: SPACING.medium },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow, type ListRowProps } from './ListRow';
+import { RADIUS } from '../../theme/metrics';
+import { useAppTheme } from '../../theme/theme';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** The whole row is the control, so the switch is only drawn and is not a second target. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const { colors } = useAppTheme();
+  const indicator = (
+    <View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        { backgroundColor: isOn ? colors.primary : colors.outline },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+    </View>
+  );
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={isOn}
+      trailing={indicator}
+      onPress={() => onChange(!isOn)}
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 52, padding: 3, marginRight: 4, borderRadius: RADIUS.full },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 26, height: 26, borderRadius: RADIUS.full },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { HeaderFrame } from './HeaderFrame';
+import { SplitRow } from './SplitRow';
+import { ThemedText } from './ThemedText';
+import { RADIUS, SPACING } from '../../theme/metrics';
+
+interface TabHeaderProps {
+  title: string;
+  leading?: ReactNode;
+  detail?: string;
+  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+}
+
+export function TabHeader({ title, leading, detail, action }: TabHeaderProps) {
+  return (
+    <HeaderFrame>
+      <SplitRow>
+        <View style={styles.title}>
+          {leading}
+          <ThemedText role="heading" variant="title">
+            {title}
+          </ThemedText>
+        </View>
+        {!!detail && (
+          <ThemedText color="onSurfaceVariant" style={styles.detail}>
+            {detail}
+          </ThemedText>
+        )}
+        {action && <Button variant="tonal" style={styles.action} {...action} />}
+      </SplitRow>
+    </HeaderFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '100%',
+    paddingLeft: SPACING.extraSmall,
+  },
+  detail: { paddingHorizontal: SPACING.extraSmall },
+  action: { borderRadius: RADIUS.full },
+});

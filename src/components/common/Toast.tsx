@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import type { ToastAction, ToastContent } from '../../hooks/useShowToast';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useAppTheme } from '../../theme/theme';
+
+const ICONS = {
+  success: { name: 'checkmark-circle', color: 'toastAccent' },
+  error: { name: 'alert-circle', color: 'toastError' },
+  reminder: { name: 'alarm', color: 'toastAccent' },
+} as const;
+
+interface ToastProps {
+  content: ToastContent;
+  onActionPress(action: ToastAction): void;
+}
+
+export function Toast({ content: { type, message, actions = [] }, onActionPress }: ToastProps) {
+  const { colors } = useAppTheme();
+  const { contentWidth } = useLayoutMetrics();
+  const surface = {
+    width: contentWidth,
+    backgroundColor: colors.toast,
+    boxShadow: `0 6px 16px -4px ${colors.backdrop}`,
+  };
+  return (
+    <View testID="toast" style={[styles.toast, surface]}>
+      <View style={styles.message}>
+        <Icon size={24} {...ICONS[type]} />
+        <ThemedText variant="bodyStrong" color="onToast">
+          {message}
+        </ThemedText>
+      </View>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Touchable
+            key={action.label}
+            aria-label={action.label}
+            style={styles.action}
+            onPress={() => onActionPress(action)}
+          >
+            <ThemedText variant="bodyStrong" color="toastAccent">
+              {action.label}
+            </ThemedText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
+    padding: SPACING.extraSmall,
+    borderRadius: RADIUS.medium,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    minHeight: 60,
+    paddingLeft: SPACING.medium,
+    paddingVertical: SPACING.small,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
+  action: { paddingHorizontal: SPACING.medium, borderRadius: RADIUS.small },
+});

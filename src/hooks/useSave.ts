@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+
+import { useShowToast } from './useShowToast';
+import { useServices } from '../context/ServicesContext';
+import { useAppDispatch } from '../state/hooks';
+import type { AppThunk } from '../state/store';
+
+type SaveResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
+
+/**
+ * Returns a function that dispatches a writing thunk. A failure shows a toast, and a success speaks
+ * `announcement` to screen readers.
+ */
+export function useSave() {
+  const { accessibility } = useServices();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  return useCallback(
+    async <Value>(thunk: AppThunk<Value>, announcement?: string): Promise<SaveResult<Value>> => {
+      try {
+        const value = await dispatch(thunk);
+        if (announcement) accessibility.announce(announcement);
+        return { isSaved: true, value };
+      } catch {
+        showToast({ type: 'error', message: "Couldn't save, try again" });
+        return { isSaved: false };
+      }
+    },
+    [accessibility, dispatch, showToast],
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useSave } from './useSave';
+import { useShowToast } from './useShowToast';
+import { useServices } from '../context/ServicesContext';
+import type { LoggedLift } from '../domain/doubleTap';
+import { useAppSelector } from '../state/hooks';
+import { selectIsForeground } from '../state/slices/appSlice';
+import { selectLastLoggedLift } from '../state/slices/liftEntrySlice';
+import { deleteLift } from '../state/slices/liftsThunks';
+
+const UNDO_TIMEOUT_MS = 5000;
+
+/** Offers Undo for each lift logged in the foreground, by button, hold or notification. */
+export function useUndoLiftToast(): void {
+  const { clock } = useServices();
+  const navigation = useNavigation();
+  const save = useSave();
+  const showToast = useShowToast();
+  const isForeground = useAppSelector(selectIsForeground);
+  const lastLoggedLift = useAppSelector(selectLastLoggedLift);
+
+  const showUndoToast = useEffectEvent(({ lift, savedAt }: LoggedLift) => {
+    // On Android the screens can mount long after the background task logged the lift.
+    if (!isForeground || clock.getNow() - savedAt > UNDO_TIMEOUT_MS) return;
+    showToast({
+      type: 'success',
+      message: 'Lift logged',
+      timeoutMs: UNDO_TIMEOUT_MS,
+      actions: [
+        { label: 'Add note', onPress: () => navigation.navigate('LiftNote', { lift }) },
+        { label: 'Undo', onPress: () => void save(deleteLift(lift)) },
+      ],
+    });
+  });
+
+  useEffect(() => {
+    if (lastLoggedLift) showUndoToast(lastLoggedLift);
+  }, [lastLoggedLift]);
+}
