@@ -1,0 +1,54 @@
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { ConfirmButton } from '../components/common/ConfirmButton';
+import { Sheet } from '../components/common/Sheet';
+import { ThemedText } from '../components/common/ThemedText';
+import { useTodayKey } from '../hooks/useClockSelector';
+import { useSaveAndGoBack } from '../hooks/useSaveAndGoBack';
+import { useTimeFormatter } from '../hooks/useTimeFormatter';
+import type { RootScreenProps } from '../navigation/types';
+import { deleteLift } from '../state/slices/liftsThunks';
+import { formatRelativeDate } from '../utils/formatDate';
+
+export function LiftActionsScreen({ navigation, route }: RootScreenProps<'LiftActions'>) {
+  const { lift } = route.params;
+  const formatTime = useTimeFormatter();
+  const saveAndGoBack = useSaveAndGoBack();
+  const todayKey = useTodayKey();
+  const time = formatTime(Date.parse(lift.at));
+  const actions = (
+    <>
+      <Button
+        label={lift.note ? 'Edit note' : 'Add note'}
+        icon="create-outline"
+        variant="tonal"
+        onPress={() => navigation.replace('LiftNote', { lift })}
+      />
+      <ConfirmButton
+        label="Delete lift"
+        icon="trash-outline"
+        variant="dangerTonal"
+        dialog={{
+          isDestructive: true,
+          title: 'Delete this lift?',
+          message: `The lift at ${time} is removed from your history.`,
+          confirmLabel: 'Delete',
+        }}
+        onConfirm={() => saveAndGoBack(deleteLift(lift), 'Lift deleted')}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={`Lift at ${time}`}
+      subtitle={formatRelativeDate(lift.dayKey, todayKey, 'EEEE, d MMMM')}
+      footer={actions}
+    >
+      {!!lift.note && (
+        <Card>
+          <ThemedText>{lift.note}</ThemedText>
+        </Card>
+      )}
+    </Sheet>
+  );
+}
