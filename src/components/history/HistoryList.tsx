@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useAppTheme } from '../../theme/theme';
+import { ContentColumn } from '../common/ContentColumn';
+import { Divider } from '../common/Divider';
+
+interface Section<Item> {
+  key: string;
+  data: Item[];
+}
+
+interface HistoryListProps<Item, ItemSection> {
+  header: ReactElement | null;
+  footer: ReactNode;
+  sections: (ItemSection & Section<Item>)[];
+  renderSectionHeader(section: ItemSection): ReactNode;
+  renderRow(item: Item): ReactNode;
+  onEndReached?(): void;
+}
+
+/** A virtualised list that draws the rows of each section as one card. */
+export function HistoryList<Item extends { id: string }, ItemSection>({
+  header,
+  footer,
+  sections,
+  renderSectionHeader,
+  renderRow,
+  onEndReached,
+}: HistoryListProps<Item, ItemSection>) {
+  const { colors } = useAppTheme();
+  return (
+    <SectionList<Item, ItemSection>
+      testID="history-list"
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListFooterComponent={<ContentColumn style={styles.footer}>{footer}</ContentColumn>}
+      renderSectionHeader={({ section }) => (
+        <ContentColumn style={styles.sectionHeader}>{renderSectionHeader(section)}</ContentColumn>
+      )}
+      renderItem={({ item, index, section }) => (
+        <ContentColumn>
+          <View
+            style={[
+              styles.row,
+              { backgroundColor: colors.surface },
+              index === 0 && styles.firstRow,
+              index === section.data.length - 1 && styles.lastRow,
+            ]}
+          >
+            {index > 0 && <Divider />}
+            {renderRow(item)}
+          </View>
+        </ContentColumn>
+      )}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.medium },
+  sectionHeader: { paddingTop: SPACING.medium, paddingBottom: SPACING.small },
+  row: { overflow: 'hidden' },
+  firstRow: { borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
+  lastRow: { borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
+  footer: { paddingTop: SPACING.medium },
+});
