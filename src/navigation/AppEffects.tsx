@@ -1,0 +1,21 @@
+import { getFocusedRouteNameFromRoute, useIsFocused, useRoute } from '@react-navigation/native';
+
+import { useClockCorrection } from '../hooks/useClockCorrection';
+import { useHoldTimer } from '../hooks/useHoldTimer';
+import { useInAppAlert } from '../hooks/useInAppAlert';
+import { useRequestedTab } from '../hooks/useRequestedTab';
+import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
+import { useUndoLiftToast } from '../hooks/useUndoLiftToast';
+
+/** Runs the effects that apply on every screen. It renders nothing, so its updates are cheap. */
+export function AppEffects() {
+  const tabName = getFocusedRouteNameFromRoute(useRoute()) ?? 'Today';
+  const isTodayFocused = useIsFocused() && tabName === 'Today';
+  useClockCorrection();
+  useHoldTimer();
+  useInAppAlert(isTodayFocused);
+  useRequestedTab();
+  useTimeZoneReload();
+  useUndoLiftToast();
+  return null;
+}
