@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../App';
+import { ControlPanel } from './browser/ControlPanel';
+import { applyFontScale } from './browser/fontScale';
+import { PreviewFrame } from './browser/PreviewFrame';
+import { createBrowserServices } from './browser/services';
+import { getScenario } from './scenarios/scenarios';
+import { createAppStore } from '../src/state/store';
+
+const query = new URLSearchParams(location.search);
+const scenarioName = query.get('scenario');
+const fontScale = Number(query.get('fontScale') ?? 1);
+
+const services = createBrowserServices(
+  scenarioName ? getScenario(scenarioName) : undefined,
+  fontScale,
+);
+const store = createAppStore(services);
+
+applyFontScale(fontScale);
+Object.assign(window, { devServices: services });
+
+registerRootComponent(() => (
+  <PreviewFrame panel={<ControlPanel services={services} store={store} />}>
+    <App services={services} store={store} />
+  </PreviewFrame>
+));
