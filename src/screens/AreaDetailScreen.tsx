@@ -1,8 +1,8 @@
 import { AreaStatusButton } from '../components/areaDetail/AreaStatusButton';
 import { AreaStatusCard } from '../components/areaDetail/AreaStatusCard';
 import { AreaTimeline } from '../components/areaDetail/AreaTimeline';
+import { DeleteAreaButton } from '../components/areaDetail/DeleteAreaButton';
 import { ButtonRow } from '../components/common/ButtonRow';
-import { ConfirmButton } from '../components/common/ConfirmButton';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
@@ -10,13 +10,10 @@ import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { getClinicalTerm, getPointName } from '../data/pressurePoints';
 import { useAreaRecord } from '../hooks/useAreaRecord';
-import { useSaveAndGoBack } from '../hooks/useSaveAndGoBack';
 import type { RootScreenProps } from '../navigation/types';
-import { deleteArea } from '../state/slices/areasThunks';
 
 export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDetail'>) {
   const { areaId } = route.params;
-  const saveAndGoBack = useSaveAndGoBack();
   const record = useAreaRecord(areaId);
   const { area } = record;
   return (
@@ -24,7 +21,12 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
       header={
         <StackHeader title={getPointName(area.pointId)} subtitle={getClinicalTerm(area.pointId)} />
       }
-      footer={<AreaStatusButton area={area} />}
+      footer={
+        <>
+          <AreaStatusButton area={area} />
+          <DeleteAreaButton areaId={areaId} />
+        </>
+      }
     >
       <AreaStatusCard area={area} />
       <ButtonRow
@@ -50,18 +52,6 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
           onPress={() => navigation.navigate('AreaCorrection', { areaId })}
         />
       </RowGroup>
-      <ConfirmButton
-        label="Delete area"
-        icon="trash-outline"
-        variant="dangerText"
-        dialog={{
-          isDestructive: true,
-          title: 'Delete this area?',
-          message: "The area and all its notes are removed. This can't be undone.",
-          confirmLabel: 'Delete',
-        }}
-        onConfirm={() => saveAndGoBack(deleteArea(areaId), 'Area deleted')}
-      />
     </Screen>
   );
 }

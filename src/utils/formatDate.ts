@@ -1,9 +1,12 @@
 import { format } from 'date-fns/format';
 
-import { addDaysToDayKey, parseDayKey } from '../domain/time';
+import { addDaysToDayKey, countDaysBetween, parseDayKey } from '../domain/time';
 
-function isSameYear(firstDayKey: string, secondDayKey: string): boolean {
-  return firstDayKey.slice(0, 4) === secondDayKey.slice(0, 4);
+const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
+
+function isYearImplied(dayKey: string, todayKey: string): boolean {
+  const isCurrentYear = dayKey.slice(0, 4) === todayKey.slice(0, 4);
+  return isCurrentYear || Math.abs(countDaysBetween(dayKey, todayKey)) <= MAX_AGE_WITHOUT_YEAR_DAYS;
 }
 
 /** Formats `dayKey` with a date-fns `pattern`. */
@@ -16,9 +19,9 @@ export function formatFullDate(dayKey: string): string {
   return formatDayKey(dayKey, 'd MMM yyyy');
 }
 
-/** Formats `dayKey` with `pattern`, and appends the year unless it is the current one. */
+/** Formats `dayKey` with `pattern`, and appends the year unless the date is recent. */
 export function formatDate(dayKey: string, todayKey: string, pattern = 'd MMM'): string {
-  return formatDayKey(dayKey, isSameYear(dayKey, todayKey) ? pattern : `${pattern} yyyy`);
+  return formatDayKey(dayKey, isYearImplied(dayKey, todayKey) ? pattern : `${pattern} yyyy`);
 }
 
 /** Returns "Today" or "Yesterday", or undefined for any other day. */
@@ -31,7 +34,7 @@ export function formatRelativeDate(dayKey: string, todayKey: string, pattern?: s
   return getRelativeDayName(dayKey, todayKey) ?? formatDate(dayKey, todayKey, pattern);
 }
 
-/** "2 Dec", "6–21 Dec" or "10 Dec 2026 – 8 Jan" */
+/** "2 Dec", "6–21 Dec" or "10 Dec – 8 Jan" */
 export function formatDateRange(firstDayKey: string, lastDayKey: string, todayKey: string): string {
   const end = formatDate(lastDayKey, todayKey);
   if (firstDayKey >= lastDayKey) return end;

@@ -2,7 +2,7 @@ import type { PressurePoint } from '../../data/pressurePoints';
 import { SILHOUETTE_HEIGHT, SILHOUETTE_WIDTH } from '../../data/silhouettes';
 import type { PointId } from '../../domain/records';
 
-export const MAP_HEIGHT = 484;
+export const MAP_HEIGHT = 472;
 export const FIGURE_SCALE = (MAP_HEIGHT - 10) / SILHOUETTE_HEIGHT;
 export const BUTTON_WIDTH = 100;
 export const BUTTON_MARKER_SIZE = 40;
@@ -25,16 +25,16 @@ const BUTTON_SLOTS: Record<PointId, { edge: 'left' | 'right'; top: number }> = {
   coccyx: { edge: 'right', top: 226 },
   'ischial-left': { edge: 'left', top: 300 },
   'ischial-right': { edge: 'right', top: 300 },
-  'heel-left': { edge: 'left', top: 410 },
-  'heel-right': { edge: 'right', top: 410 },
+  'heel-left': { edge: 'left', top: 402 },
+  'heel-right': { edge: 'right', top: 402 },
   'trochanter-right': { edge: 'left', top: 170 },
   'trochanter-left': { edge: 'right', top: 170 },
-  'knee-right': { edge: 'left', top: 270 },
-  'knee-left': { edge: 'right', top: 270 },
-  'ankle-right': { edge: 'left', top: 344 },
-  'ankle-left': { edge: 'right', top: 344 },
-  'toes-right': { edge: 'left', top: 412 },
-  'toes-left': { edge: 'right', top: 412 },
+  'knee-right': { edge: 'left', top: 264 },
+  'knee-left': { edge: 'right', top: 264 },
+  'ankle-right': { edge: 'left', top: 336 },
+  'ankle-left': { edge: 'right', top: 336 },
+  'toes-right': { edge: 'left', top: 404 },
+  'toes-left': { edge: 'right', top: 404 },
 };
 
 export function getFigureLeft(mapWidth: number): number {

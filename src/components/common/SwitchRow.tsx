@@ -35,7 +35,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 52, padding: 3, marginRight: 4, borderRadius: RADIUS.full },
+  track: { width: 52, padding: 3, borderRadius: RADIUS.full },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 26, height: 26, borderRadius: RADIUS.full },
 });

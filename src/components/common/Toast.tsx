@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     maxWidth: '100%',
+    marginBottom: SPACING.extraLarge,
     padding: SPACING.extraSmall,
     borderRadius: RADIUS.medium,
   },

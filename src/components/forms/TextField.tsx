@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.medium,
   },
-  multiline: { minHeight: 132, verticalAlign: 'top' },
+  multiline: { minHeight: 96, verticalAlign: 'top' },
 });

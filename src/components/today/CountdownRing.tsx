@@ -57,7 +57,7 @@ export function CountdownRing({ size, isTextOutside }: CountdownRingProps) {
       color={icon ? 'onSurface' : color}
       style={textStyle}
     >
-      {label}
+      {icon && !isTextOutside ? label.replace(' until', '\nuntil') : label}
     </ThemedText>
   );
   const captionText = (

@@ -17,7 +17,7 @@ import { useAppTheme } from '../../theme/theme';
 const STROKE_WIDTH_RATIO = 0.075;
 const REFILL_DURATION_MS = 600;
 const PULSE_ANIMATION: CSSAnimationProperties = {
-  animationName: { '50%': { opacity: 0.55, transform: [{ scale: 0.97 }] } },
+  animationName: { '50%': { opacity: 0.7, transform: [{ scale: 0.96 }] } },
   animationDuration: 1000,
   animationIterationCount: 'infinite',
   animationTimingFunction: 'ease-in-out',
