@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
+import { DeleteAreaDialog, ResolveAreaDialog } from '../components/areaDetail/AreaDialogs';
 import { AreaStatusButton } from '../components/areaDetail/AreaStatusButton';
 import { AreaStatusCard } from '../components/areaDetail/AreaStatusCard';
 import { AreaTimeline } from '../components/areaDetail/AreaTimeline';
-import { DeleteAreaButton } from '../components/areaDetail/DeleteAreaButton';
+import { Button } from '../components/common/Button';
 import { ButtonRow } from '../components/common/ButtonRow';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
@@ -16,6 +19,8 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
   const { areaId } = route.params;
   const record = useAreaRecord(areaId);
   const { area } = record;
+  const [openDialog, setOpenDialog] = useState<'resolve' | 'delete' | null>(null);
+  const dialogProps = { areaId, onClose: () => setOpenDialog(null) };
   return (
     <Screen
       header={
@@ -23,8 +28,13 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
       }
       footer={
         <>
-          <AreaStatusButton area={area} />
-          <DeleteAreaButton areaId={areaId} />
+          <AreaStatusButton area={area} onResolvePress={() => setOpenDialog('resolve')} />
+          <Button
+            label="Delete area"
+            icon="trash-outline"
+            variant="dangerText"
+            onPress={() => setOpenDialog('delete')}
+          />
         </>
       }
     >
@@ -52,6 +62,8 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
           onPress={() => navigation.navigate('AreaCorrection', { areaId })}
         />
       </RowGroup>
+      {openDialog === 'resolve' && <ResolveAreaDialog {...dialogProps} />}
+      {openDialog === 'delete' && <DeleteAreaDialog {...dialogProps} />}
     </Screen>
   );
 }

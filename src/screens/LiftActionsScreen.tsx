@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
-import { ConfirmButton } from '../components/common/ConfirmButton';
+import { ConfirmDialog } from '../components/common/ConfirmDialog';
 import { Sheet } from '../components/common/Sheet';
 import { ThemedText } from '../components/common/ThemedText';
 import { useTodayKey } from '../hooks/useClockSelector';
@@ -15,6 +17,7 @@ export function LiftActionsScreen({ navigation, route }: RootScreenProps<'LiftAc
   const formatTime = useTimeFormatter();
   const saveAndGoBack = useSaveAndGoBack();
   const todayKey = useTodayKey();
+  const [isConfirming, setIsConfirming] = useState(false);
   const time = formatTime(Date.parse(lift.at));
   const actions = (
     <>
@@ -24,17 +27,11 @@ export function LiftActionsScreen({ navigation, route }: RootScreenProps<'LiftAc
         variant="tonal"
         onPress={() => navigation.replace('LiftNote', { lift })}
       />
-      <ConfirmButton
+      <Button
         label="Delete lift"
         icon="trash-outline"
         variant="dangerTonal"
-        dialog={{
-          isDestructive: true,
-          title: 'Delete this lift?',
-          message: `The lift at ${time} is removed from your history.`,
-          confirmLabel: 'Delete',
-        }}
-        onConfirm={() => saveAndGoBack(deleteLift(lift), 'Lift deleted')}
+        onPress={() => setIsConfirming(true)}
       />
     </>
   );
@@ -48,6 +45,16 @@ export function LiftActionsScreen({ navigation, route }: RootScreenProps<'LiftAc
         <Card>
           <ThemedText>{lift.note}</ThemedText>
         </Card>
+      )}
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title="Delete this lift?"
+          message={`The lift at ${time} is removed from your history.`}
+          confirmLabel="Delete"
+          onConfirm={() => saveAndGoBack(deleteLift(lift), 'Lift deleted')}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </Sheet>
   );

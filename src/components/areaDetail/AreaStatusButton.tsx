@@ -1,15 +1,15 @@
 import type { SkinArea } from '../../domain/records';
 import { useSave } from '../../hooks/useSave';
-import { reopenArea, resolveArea } from '../../state/slices/areasThunks';
+import { reopenArea } from '../../state/slices/areasThunks';
 import { Button } from '../common/Button';
-import { ConfirmButton } from '../common/ConfirmButton';
 
 interface AreaStatusButtonProps {
   area: SkinArea;
+  onResolvePress(): void;
 }
 
-/** Resolves an active area, or reopens a resolved one. */
-export function AreaStatusButton({ area }: AreaStatusButtonProps) {
+/** Offers to resolve an active area, or reopens a resolved one. */
+export function AreaStatusButton({ area, onResolvePress }: AreaStatusButtonProps) {
   const save = useSave();
   if (area.status === 'resolved') {
     return (
@@ -20,16 +20,5 @@ export function AreaStatusButton({ area }: AreaStatusButtonProps) {
       />
     );
   }
-  return (
-    <ConfirmButton
-      label="Mark resolved"
-      icon="checkmark-done"
-      dialog={{
-        title: 'Mark this area resolved?',
-        message: 'It leaves the map and stays in History. You can reopen it at any time.',
-        confirmLabel: 'Resolve',
-      }}
-      onConfirm={() => void save(resolveArea(area.id), 'Area resolved')}
-    />
-  );
+  return <Button label="Mark resolved" icon="checkmark-done" onPress={onResolvePress} />;
 }
