@@ -44,7 +44,7 @@ export function getInitialSeverity({ area, notes }: AreaRecord): Severity {
 /** Returns the highest severity that the area has ever had. */
 export function getPeakSeverity({ area, notes }: AreaRecord): Severity {
   return notes
-    .flatMap((note) => note.severityChange?.from ?? [])
+    .flatMap(({ severityChange: change }) => (change ? [change.from, change.to] : []))
     .reduce((peak, next) => (compareSeverities(next, peak) > 0 ? next : peak), area.severity);
 }
 

@@ -14,9 +14,13 @@ export function getIntervalMs(settings: Settings): number {
   return settings.intervalMin * MINUTE_MS;
 }
 
-/** Returns the scheduled end of the latest pause, or null when there is none or a lift ended it. */
-export function getPausedUntil({ settings: { pause }, lastLiftAt }: CycleInput): number | null {
-  if (!pause) return null;
+/** Returns the scheduled end of the latest pause, or null if none has started or a lift ended it. */
+export function getPausedUntil({
+  settings: { pause },
+  lastLiftAt,
+  now,
+}: CycleInput): number | null {
+  if (!pause || Date.parse(pause.startAt) > now) return null;
   const isEndedByLift = lastLiftAt !== null && lastLiftAt > Date.parse(pause.startAt);
   return isEndedByLift ? null : Date.parse(pause.endAt);
 }

@@ -53,12 +53,12 @@ function getFirstOccurrenceAt(day: Date, timeOfDay: string): number {
   return instant;
 }
 
-/** Like `getFirstOccurrenceAt`, but returns the second occurrence of a repeated time. */
+/** Returns the last instant on `day` at which the wall clock advances to `timeOfDay` or past it. */
 function getLastOccurrenceAt(day: Date, timeOfDay: string): number {
   const firstAt = getFirstOccurrenceAt(day, timeOfDay);
   const laterOffsetMs = getUtcOffsetMs(firstAt + MAX_DAYLIGHT_SAVING_SHIFT_MS);
   const secondAt = firstAt + getUtcOffsetMs(firstAt) - laterOffsetMs;
-  return getUtcOffsetMs(secondAt) === laterOffsetMs ? secondAt : firstAt;
+  return getUtcOffsetMs(secondAt - MINUTE_MS) === laterOffsetMs ? secondAt : firstAt;
 }
 
 /** Returns the window that starts on `day`, shortened by the override. It may be empty. */

@@ -6,6 +6,8 @@ import { HOUR_MS } from './time';
 const REMINDER_COUNT = 24;
 const FOLLOW_UP_COUNT = 24;
 const FOLLOW_UP_INTERVAL_MS = 2 * HOUR_MS;
+/** Ends the search when the waking time is too short to hold any reminder. */
+const MAX_QUIET_WINDOW_COUNT = REMINDER_COUNT + 2;
 
 interface Series {
   firstAt: number;
@@ -18,8 +20,7 @@ function listTimesOutsideQuietHours(settings: Settings, startAt: number, series:
   const fireTimes: number[] = [];
   let fireAt = series.firstAt;
   let window = getUpcomingQuietWindow(settings, startAt);
-  // The limit ends the loop when the waking time is too short to hold any reminder.
-  let remainingWindowCount = series.count + 2;
+  let remainingWindowCount = MAX_QUIET_WINDOW_COUNT;
   while (fireTimes.length < series.count && remainingWindowCount > 0) {
     if (window && fireAt >= window.startAt) {
       fireAt = window.endAt + getIntervalMs(settings);
