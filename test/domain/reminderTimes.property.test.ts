@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCountdownContent } from '../../src/components/today/ringContent';
 import { getCountdown } from '../../src/domain/countdown';

@@ -47,7 +47,7 @@ async function loadAreas({ store, keys, invalidValues }: LoadContext): Promise<A
   return entries.flatMap(([key, storedJson]) => {
     // A listed key without a value has lost its record, which must be reported as damage.
     const json = storedJson ?? '';
-    const { isValid, value } = parseAreaRecord(json);
+    const { isValid, value } = parseAreaRecord(key.slice(AREA_KEY_PREFIX.length), json);
     if (!isValid) {
       const subject = { type: 'area', pointId: parseAreaPointId(json) } as const;
       invalidValues.push({ key, subject, validPart: value });

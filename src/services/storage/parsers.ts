@@ -10,10 +10,11 @@ import {
   pointIdSchema,
   type Settings,
   settingsSchema,
+  type SkinArea,
   skinAreaSchema,
   skinCheckSchema,
 } from '../../domain/records';
-import { getDayKey } from '../../domain/time';
+import { getDayKey, parseDayKey } from '../../domain/time';
 
 /** When `isValid` is false, `value` holds the part of the stored value that passed validation. */
 export interface ParseResult<Value> {
@@ -27,6 +28,11 @@ const RECORD_SCHEMAS: { [Name in Collection]: z.ZodType<CollectionRecords[Name]>
 };
 const versionSchema = z.int().positive();
 const fieldsSchema = z.record(z.string(), z.unknown()).catch({});
+const recoverableAreaSchema = skinAreaSchema.omit({ id: true, status: true }).extend({
+  resolvedOn: skinAreaSchema.shape.resolvedOn.catch(null),
+  createdAt: skinAreaSchema.shape.createdAt.nullable().catch(null),
+  updatedAt: skinAreaSchema.shape.updatedAt.nullable().catch(null),
+});
 
 /** Returns the complete fields and items before the first syntax error, if there are any. */
 function parseJsonPrefix(json: string): unknown {
@@ -82,14 +88,33 @@ export function parsePartition<Name extends Collection>(
   return { isValid: parsed.isValid && records.isValid, value: records.value };
 }
 
-/** The value is null when the area itself is invalid. */
-export function parseAreaRecord(json: string): ParseResult<AreaRecord | null> {
+/**
+ * Returns the area in `value` if its point, severity and `openedOn` are intact. Other invalid
+ * fields are rebuilt, and an area without a valid `resolvedOn` is active.
+ */
+function recoverArea(areaId: string, value: unknown): SkinArea | undefined {
+  const fields = recoverableAreaSchema.safeParse(value).data;
+  if (!fields) return undefined;
+  const createdAt = fields.createdAt ?? parseDayKey(fields.openedOn).toISOString();
+  const status = fields.resolvedOn ? 'resolved' : 'active';
+  return { id: areaId, ...fields, status, createdAt, updatedAt: fields.updatedAt ?? createdAt };
+}
+
+/** Parses the value stored under the key of `areaId`. The result is null when the area is lost. */
+export function parseAreaRecord(areaId: string, json: string): ParseResult<AreaRecord | null> {
   const parsed = parseJson(json);
   const fields = fieldsSchema.parse(parsed.value);
-  const area = skinAreaSchema.safeParse(fields.area).data;
+  const storedArea = skinAreaSchema.safeParse(fields.area).data;
+  const isAreaValid =
+    storedArea?.id === areaId &&
+    (storedArea.status === 'resolved') === (storedArea.resolvedOn !== null);
+  const area = isAreaValid ? storedArea : recoverArea(areaId, fields.area);
   if (!area) return { isValid: false, value: null };
   const notes = parseArray(areaNoteSchema, fields.notes);
-  return { isValid: parsed.isValid && notes.isValid, value: { area, notes: notes.value } };
+  return {
+    isValid: parsed.isValid && isAreaValid && notes.isValid,
+    value: { area, notes: notes.value },
+  };
 }
 
 /** Returns the point of an area value that failed validation, if that field is intact. */

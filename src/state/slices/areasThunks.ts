@@ -13,15 +13,20 @@ import {
 import type { AreaRecord, Severity, SkinArea } from '../../domain/records';
 import type { AppThunk, RootState } from '../store';
 import { areaDeleted, areaSaved, selectAreaRecordsById } from './areasSlice';
+import { runWrite } from './writeThunks';
 
 const saveArea =
   (getRecord: (state: RootState, context: ChangeContext) => AreaRecord): AppThunk =>
-  (dispatch, getState, { clock, device, storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      const record = getRecord(getState(), { now: clock.getNow(), createId: device.createUuid });
-      await storage.writeArea(record);
-      dispatch(areaSaved(record));
-    });
+  (dispatch, getState, { clock, device, storage }) => {
+    const context = { now: clock.getNow(), createId: device.createUuid };
+    return dispatch(
+      runWrite(async () => {
+        const record = getRecord(getState(), context);
+        await storage.writeArea(record);
+        dispatch(areaSaved(record));
+      }),
+    );
+  };
 
 const changeArea = (areaId: string, getChange: (area: SkinArea, now: number) => AreaChange) =>
   saveArea((state, context) => {
@@ -39,17 +44,15 @@ export const changeAreaSeverity = (areaId: string, severity: Severity, text: str
   changeArea(areaId, (area) => getSeverityChange(area, severity, text));
 
 export const resolveArea = (areaId: string) =>
-  changeArea(areaId, (_area, now) => getResolveChange(now));
+  changeArea(areaId, (area, now) => (area.resolvedOn ? {} : getResolveChange(now)));
 
 export const reopenArea = (areaId: string) => changeArea(areaId, getReopenChange);
 
 export const correctArea = (areaId: string, correction: AreaCorrection) =>
   changeArea(areaId, (area) => getCorrectionChange(area, correction));
 
-export const deleteArea =
-  (areaId: string): AppThunk =>
-  (dispatch, _getState, { storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      await storage.removeArea(areaId);
-      dispatch(areaDeleted(areaId));
-    });
+export const deleteArea = (areaId: string) =>
+  runWrite(async (dispatch, _getState, { storage }) => {
+    await storage.removeArea(areaId);
+    dispatch(areaDeleted(areaId));
+  });

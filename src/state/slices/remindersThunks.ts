@@ -43,22 +43,23 @@ const replaceNotifications =
     const input = selectCycleInput(getState(), clock.getNow());
     const options = selectAlertOptions(getState());
     const reminderTimes = getReminderTimes(input);
-    if (cancellation.status === 'rejected') {
-      await scheduleMissingReminders(reminderScheduler, reminderTimes, options);
-      return 'schedulingFailed';
-    }
-
     const followUpTimes = getFollowUpTimes(input.settings, reminderTimes);
     const skinCheckTimes = listSkinCheckReminderTimes(input.settings);
+    const liftSeriesCalls =
+      cancellation.status === 'fulfilled'
+        ? [
+            reminderScheduler.schedule(toDates(reminderTimes), options),
+            reminderScheduler.scheduleFollowUps(toDates(followUpTimes), options),
+          ]
+        : [scheduleMissingReminders(reminderScheduler, reminderTimes, options)];
     // Every call must settle before the next run cancels, or a late one would add duplicates.
     const results = await Promise.allSettled([
-      reminderScheduler.schedule(toDates(reminderTimes), options),
-      reminderScheduler.scheduleFollowUps(toDates(followUpTimes), options),
+      ...liftSeriesCalls,
       reminderScheduler.replaceSkinCheckReminders(skinCheckTimes, options),
     ]);
 
     const deliveryStatus = await reminderScheduler.getDeliveryStatus(options);
-    const hasFailure = results.some((result) => result.status === 'rejected');
+    const hasFailure = [cancellation, ...results].some(({ status }) => status === 'rejected');
     return hasFailure && deliveryStatus === 'available' ? 'schedulingFailed' : deliveryStatus;
   };
 
@@ -111,7 +112,7 @@ export const playAlert =
   async (_dispatch, getState, { audio, haptics }) => {
     const { sound, vibrate } = selectSettings(getState());
     if (vibrate) haptics.playAlert();
-    if (sound) await audio.playChime();
+    if (sound) await Promise.allSettled([audio.playChime()]);
   };
 
 /** Delivers a due reminder whose scheduled notification was hidden because the app was open. */

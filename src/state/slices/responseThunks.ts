@@ -1,42 +1,50 @@
 import type { ReminderResponse } from '../../services/reminders/types';
 import type { AppThunk } from '../store';
-import { requestedTabChanged, selectIsReady } from './appSlice';
-import { ensureDataLoaded } from './appThunks';
+import { requestedTabChanged } from './appSlice';
+import { ensureDataLoaded, waitForPendingWork } from './appThunks';
 import { logLift } from './liftsThunks';
-import { responseHandled, selectIsResponseHandled } from './remindersSlice';
+import { responseHandled, selectIsResponseHandled, selectReminderStatus } from './remindersSlice';
+import { rescheduleReminders } from './remindersThunks';
 import { selectAlertOptions } from './settingsSlice';
 
 const logLiftFromNotification =
   (notificationId: string): AppThunk =>
-  async (dispatch, getState) => {
-    await dispatch(ensureDataLoaded());
-    if (!selectIsReady(getState())) {
-      throw new Error(`Cannot log notificationId ${notificationId}: stored data did not load`);
-    }
-    await dispatch(logLift(notificationId));
+  async (dispatch, getState, { reminderScheduler }) => {
+    // The load and the write join the storage queue together, so no reload can run between them.
+    const [, saveResult] = await Promise.allSettled([
+      dispatch(ensureDataLoaded()),
+      dispatch(logLift(notificationId)),
+      reminderScheduler.dismissDelivered(),
+    ]);
+    if (saveResult.status === 'fulfilled') return;
+    const options = selectAlertOptions(getState());
+    await Promise.allSettled([reminderScheduler.presentSaveFailure(options)]);
   };
 
 /**
- * Handles a tap on a notification or on its action. Resolves only after the lift is saved and the
- * reminders are rescheduled, because Android then stops the background runtime.
+ * Handles a tap on a notification or on its action. Every delivery of "Lift done" resolves only
+ * after the save and the rescheduling, because Android then stops the background runtime.
  */
 export const handleReminderResponse =
   (response: ReminderResponse): AppThunk =>
-  async (dispatch, getState, { reminderScheduler, scheduleQueue }) => {
-    reminderScheduler.clearLastResponse();
+  async (dispatch, getState, { reminderScheduler, storageMutex }) => {
     if (response.type === 'open') {
+      reminderScheduler.clearLastResponse();
       dispatch(requestedTabChanged(response.destination));
       return;
     }
-    if (selectIsResponseHandled(getState(), response.notificationId)) return;
-    dispatch(responseHandled(response.notificationId));
 
-    const [saveResult] = await Promise.allSettled([
-      dispatch(logLiftFromNotification(response.notificationId)),
-      reminderScheduler.dismissDelivered(),
-    ]);
-    if (saveResult.status === 'rejected') {
-      await reminderScheduler.presentSaveFailure(selectAlertOptions(getState()));
+    if (selectIsResponseHandled(getState(), response.notificationId)) {
+      await storageMutex.waitForUnlock();
+    } else {
+      dispatch(responseHandled(response.notificationId));
+      await dispatch(logLiftFromNotification(response.notificationId));
     }
-    await scheduleQueue.waitUntilIdle();
+    // Until the save has settled, a restarted runtime must receive the response again.
+    reminderScheduler.clearLastResponse();
+    await dispatch(waitForPendingWork());
+    // In the background, nobody sees the banner that offers this retry.
+    if (selectReminderStatus(getState()) === 'schedulingFailed') {
+      await dispatch(rescheduleReminders());
+    }
   };

@@ -10,22 +10,28 @@ import {
 } from '../../domain/settings';
 import { toIsoString } from '../../domain/time';
 import type { AppThunk } from '../store';
+import { selectIsReady } from './appSlice';
 import { permissionRequestChanged } from './remindersSlice';
 import { requestNotificationPermission, rescheduleReminders } from './remindersThunks';
 import { selectSettings, settingsChanged } from './settingsSlice';
+import { runWrite } from './writeThunks';
 
 /** `getChanges` runs after earlier writes have finished, so it receives the current settings. */
 const saveSettings =
   (getChanges: (settings: Settings, now: number) => SettingsChanges): AppThunk =>
-  (dispatch, getState, { clock, storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      const now = clock.getNow();
-      const current = selectSettings(getState());
-      const settings = applySettingsChanges(current, getChanges(current, now), now);
-      await storage.writeSettings(settings);
-      dispatch(settingsChanged(settings));
-      void dispatch(rescheduleReminders());
-    });
+  (dispatch, getState, { clock, storage }) => {
+    // Like a lift, a change is timed when it is made, so that the two keep their order.
+    const now = clock.getNow();
+    return dispatch(
+      runWrite(async () => {
+        const current = selectSettings(getState());
+        const settings = applySettingsChanges(current, getChanges(current, now), now);
+        await storage.writeSettings(settings);
+        dispatch(settingsChanged(settings));
+        void dispatch(rescheduleReminders());
+      }),
+    );
+  };
 
 export const updateSettings = (changes: SettingsChanges) => saveSettings(() => changes);
 
@@ -48,7 +54,7 @@ export const acceptDisclaimer =
   async (dispatch, _getState, { storage }) => {
     dispatch(permissionRequestChanged(true));
     try {
-      await storage.writeVersion();
+      await dispatch(runWrite(storage.writeVersion));
       await dispatch(
         saveSettings((_settings, now) => ({
           disclaimerAcceptedAt: toIsoString(now),
@@ -69,6 +75,7 @@ export const correctFutureTimestamps =
   (): AppThunk =>
   (dispatch, getState, { clock, storage, storageMutex }) =>
     storageMutex.runExclusive(async () => {
+      if (!selectIsReady(getState())) return;
       const current = selectSettings(getState());
       const settings = { ...current, ...getClockCorrectionChanges(current, clock.getNow()) };
       await Promise.allSettled([storage.writeSettings(settings)]);

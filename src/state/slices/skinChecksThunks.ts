@@ -5,15 +5,17 @@ import { getUtcDay } from '../../services/storage/keys';
 import { listUnreadUtcDays } from '../partitionSets';
 import type { AppThunk } from '../store';
 import { selectSkinCheckSet, skinCheckPartitionsChanged } from './skinChecksSlice';
+import { runWrite } from './writeThunks';
 
-const updateSkinCheckPartition =
-  (check: SkinCheck, updateChecks: (checks: SkinCheck[]) => SkinCheck[]): AppThunk =>
-  (dispatch, _getState, { storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      const utcDay = getUtcDay(Date.parse(check.at));
-      const partitions = await storage.updatePartition('skinChecks', utcDay, updateChecks);
-      dispatch(skinCheckPartitionsChanged(partitions));
-    });
+const updateSkinCheckPartition = (
+  check: SkinCheck,
+  updateChecks: (checks: SkinCheck[]) => SkinCheck[],
+) =>
+  runWrite(async (dispatch, _getState, { storage }) => {
+    const utcDay = getUtcDay(Date.parse(check.at));
+    const partitions = await storage.updatePartition('skinChecks', utcDay, updateChecks);
+    dispatch(skinCheckPartitionsChanged(partitions));
+  });
 
 /** Logs a check at the current time. It replaces the check from the first half of a double tap. */
 export const logSkinCheck =

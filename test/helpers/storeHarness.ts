@@ -1,0 +1,109 @@
+import { formatTime, parseTime } from './domainFixtures';
+import { createLift, createStoreEntries } from '../../dev/scenarios/records';
+import { createMemoryKeyValueStore } from '../../dev/standIns/keyValueStore';
+import { createStandInServices } from '../../dev/standIns/services';
+import { DAY_MS } from '../../src/domain/time';
+import { enterForeground } from '../../src/state/slices/appThunks';
+import { selectCountdown } from '../../src/state/slices/countdownSelectors';
+import { selectLiftDays } from '../../src/state/slices/liftsSlice';
+import { createAppStore } from '../../src/state/store';
+
+/** Starts each test of the calling file at 10:00 on 8 January 2027, on fake timers. */
+export function installFakeClock() {
+  beforeEach(() => {
+    jest.useFakeTimers({ now: parseTime('10:00') });
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+}
+
+export const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
+
+export const setTime = (time) => jest.setSystemTime(parseTime(time));
+
+/** Returns one record a day for the `dayCount` days up to `lastTime`, newest first. */
+export function createDailyRecords(lastTime, dayCount, createRecord = createLift) {
+  const lastAt = parseTime(lastTime);
+  return Array.from({ length: dayCount }, (_, index) => createRecord(lastAt - index * DAY_MS));
+}
+
+function recordKeyAccess(store, { readKeys, writtenKeys }) {
+  const createRecorder = (method, keyLog) => (keys, value) => {
+    keyLog.push(...[keys].flat());
+    return store[method](keys, value);
+  };
+  return {
+    getAllKeys: store.getAllKeys,
+    getItem: createRecorder('getItem', readKeys),
+    multiGet: createRecorder('multiGet', readKeys),
+    setItem: createRecorder('setItem', writtenKeys),
+    multiRemove: createRecorder('multiRemove', writtenKeys),
+  };
+}
+
+/** Creates a store that has not loaded yet, over `entries` or else over `contents`. */
+export function createHarness({ entries: initialEntries = undefined, ...contents } = {}) {
+  const installedAt = parseTime('2026-01-01T12:00');
+  const entries = initialEntries ?? createStoreEntries({ installedAt, ...contents });
+  const accessLog = { readKeys: [], writtenKeys: [] };
+  const services = createStandInServices({
+    clock: { getNow: () => Date.now() },
+    keyValueStore: recordKeyAccess(createMemoryKeyValueStore(entries), accessLog),
+  });
+  let store = createAppStore(services);
+
+  const harness = {
+    ...services,
+    ...accessLog,
+    entries,
+    getStore: () => store,
+    getState: () => store.getState(),
+    dispatch: (action) => store.dispatch(action),
+
+    /** Dispatches `action`, then lets the rescheduling that follows it finish. */
+    async runAction(action) {
+      try {
+        return await store.dispatch(action);
+      } finally {
+        await advanceTime(0);
+      }
+    },
+
+    /** Discards the state and the work in flight. Storage and notifications remain. */
+    terminateApp() {
+      // Clearing the fake timers also rewinds their clock.
+      const now = Date.now();
+      jest.clearAllTimers();
+      jest.setSystemTime(now);
+      store = createAppStore(services);
+    },
+
+    async restartApp() {
+      harness.terminateApp();
+      await harness.runAction(enterForeground());
+    },
+
+    clearAccessLog() {
+      accessLog.readKeys.length = 0;
+      accessLog.writtenKeys.length = 0;
+    },
+
+    getCountdown: () => selectCountdown(store.getState(), Date.now()),
+    listLifts: () => selectLiftDays(store.getState()).flatMap((day) => day.lifts),
+    listAreaRecords: () => Object.values(store.getState().areas.entities),
+    listDeliveredKinds: () => services.notificationCenter.listDelivered().map(({ kind }) => kind),
+    listPendingTimes: (kind = 'lift') =>
+      services.notificationCenter
+        .listPending()
+        .filter((notification) => notification.kind === kind)
+        .map(({ fireAt }) => formatTime(fireAt)),
+  };
+  return harness;
+}
+
+export async function launchHarness(options = {}) {
+  const harness = createHarness(options);
+  await harness.runAction(enterForeground());
+  return harness;
+}
