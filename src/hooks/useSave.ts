@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { useShowToast } from './useShowToast';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 import { useAppDispatch } from '../state/hooks';
 import type { AppThunk } from '../state/store';
 
@@ -14,9 +14,10 @@ type SaveResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 export function useSave() {
   const { accessibility } = useServices();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { hideErrorToast, showToast } = useToast();
   return useCallback(
     async <Value>(thunk: AppThunk<Value>, announcement?: string): Promise<SaveResult<Value>> => {
+      hideErrorToast();
       try {
         const value = await dispatch(thunk);
         if (announcement) accessibility.announce(announcement);
@@ -26,6 +27,6 @@ export function useSave() {
         return { isSaved: false };
       }
     },
-    [accessibility, dispatch, showToast],
+    [accessibility, dispatch, hideErrorToast, showToast],
   );
 }

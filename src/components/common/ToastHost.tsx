@@ -1,46 +1,75 @@
-import { type PropsWithChildren, useRef, useState } from 'react';
+import { type PropsWithChildren, useEffect, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastProvider } from 'react-native-toast-notifications';
+import ToastContainer from 'react-native-toast-notifications';
 
 import { Toast } from './Toast';
 import { HeaderHeightContext } from '../../context/HeaderHeightContext';
 import { useServices } from '../../context/ServicesContext';
+import {
+  type ToastAction,
+  type ToastContent,
+  ToastContext,
+  type ToastController,
+} from '../../context/ToastContext';
 import { isContactBounce } from '../../domain/doubleTap';
-import type { ToastAction } from '../../hooks/useShowToast';
 import { HEADER_HEIGHT } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 
+const DEFAULT_TIMEOUT_MS = 5000;
 const ANIMATION_DURATION_MS = 150;
 
+type CurrentToast = ToastContent & { id: string };
+
+/** Shows one toast at a time, just below the focused header. */
 export function ToastHost({ children }: PropsWithChildren) {
-  const { clock } = useServices();
+  const { accessibility, clock, device } = useServices();
   const { isReduceMotionEnabled } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const [toast, setToast] = useState<CurrentToast | null>(null);
+  const containerRef = useRef<ToastContainer>(null);
   const lastActionAt = useRef(-Infinity);
 
-  function handleActionPress(action: ToastAction, hideToast: () => void) {
+  const controller = useMemo<ToastController>(
+    () => ({
+      async showToast({ timeoutMs: minTimeoutMs = DEFAULT_TIMEOUT_MS, ...content }) {
+        accessibility.announce(content.message);
+        const timeoutMs = await accessibility.getRecommendedTimeoutMs(minTimeoutMs);
+        setToast({ ...content, timeoutMs, id: device.createUuid() });
+      },
+      hideErrorToast: () => setToast((current) => (current?.type === 'error' ? null : current)),
+    }),
+    [accessibility, device],
+  );
+
+  useEffect(() => {
+    if (toast) containerRef.current?.show(toast.message, { duration: toast.timeoutMs });
+  }, [toast]);
+
+  function handleActionPress(action: ToastAction) {
     // "Lift done" on a toast is replaced by "Undo", which a double tap must not reach.
     if (isContactBounce(lastActionAt.current, clock.getNow())) return;
     lastActionAt.current = clock.getNow();
-    hideToast();
+    setToast(null);
     action.onPress?.();
   }
 
   return (
-    <HeaderHeightContext value={setHeaderHeight}>
-      <ToastProvider
-        placement="top"
-        offsetTop={insets.top + headerHeight}
-        // The swipe responder would take over any tap that moves by a pixel.
-        swipeEnabled={false}
-        animationDuration={isReduceMotionEnabled ? 0 : ANIMATION_DURATION_MS}
-        renderToast={({ data, onHide }) => (
-          <Toast content={data} onActionPress={(action) => handleActionPress(action, onHide)} />
-        )}
-      >
-        {children}
-      </ToastProvider>
-    </HeaderHeightContext>
+    <ToastContext value={controller}>
+      <HeaderHeightContext value={setHeaderHeight}>{children}</HeaderHeightContext>
+      {toast && (
+        <ToastContainer
+          // A shared container drops a toast that opens in the frame in which another one closes.
+          key={toast.id}
+          ref={containerRef}
+          placement="top"
+          offsetTop={insets.top + headerHeight}
+          // The swipe responder would take over any tap that moves by a pixel.
+          swipeEnabled={false}
+          animationDuration={isReduceMotionEnabled ? 0 : ANIMATION_DURATION_MS}
+          renderToast={() => <Toast content={toast} onActionPress={handleActionPress} />}
+        />
+      )}
+    </ToastContext>
   );
 }
