@@ -1,3 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './failOnConsoleOutput';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
