@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { createAreaHistory, createLift, createSkinCheck } from '../../dev/scenarios/records';
+import { getResolveChange } from '../../src/domain/areaChanges';
+import { getInstant } from '../helpers/appClock';
+import { renderApp } from '../helpers/renderApp';
+import { openTab, pressButton, selectOption } from '../helpers/userActions';
+
+function createLifts(day, liftCount) {
+  return Array.from({ length: liftCount }, (_, index) =>
+    createLift(getInstant(`${day}T08:00`) + index * 60_000),
+  );
+}
+
+function createSeverityChange(day, from, to) {
+  return { at: getInstant(`${day}T08:00`), fields: { severity: to }, severityChange: { from, to } };
+}
+
+let app;
+beforeEach(async () => {
+  const resolvedAt = getInstant('2027-01-01T08:00');
+  app = await renderApp({
+    installedAt: '2026-12-20T07:00',
+    settings: { dailyGoal: 20, isDailyGoalCustom: true },
+    lifts: [
+      ...createLifts('2026-12-22', 25),
+      ...createLifts('2027-01-05', 20),
+      ...createLifts('2027-01-08', 15),
+    ],
+    skinChecks: ['2027-01-07T08:00', '2027-01-07T21:00'].map((time) =>
+      createSkinCheck(getInstant(time)),
+    ),
+    areas: [
+      createAreaHistory(
+        getInstant('2026-12-21T08:00'),
+        { pointId: 'heel-left', severity: 'watch' },
+        [
+          createSeverityChange('2026-12-23', 'watch', 'moderate'),
+          createSeverityChange('2026-12-28', 'moderate', 'mild'),
+          { at: resolvedAt, ...getResolveChange(resolvedAt) },
+        ],
+      ),
+    ],
+  });
+});
+
+async function openSummary(period) {
+  await openTab('History');
+  await pressButton('Summary');
+  await selectOption(period);
+}
+
+it.each([
+  ['7 days', '5 lifts a day'],
+  ['30 days', '3 lifts a day'],
+  ['90 days', '3 lifts a day'],
+])('averages %s without the days before the first launch', async (period, expectedAverage) => {
+  await openSummary(period);
+  expect(screen.getByLabelText(expectedAverage)).toBeOnTheScreen();
+});
+
+it('counts the days at the current goal', async () => {
+  await openSummary('30 days');
+  expect(screen.getByLabelText('2 days at 20+')).toBeOnTheScreen();
+});
+
+it('counts the days with a check or a new area', async () => {
+  await openSummary('30 days');
+  expect(screen.getByLabelText('2 days checked')).toBeOnTheScreen();
+});
+
+it('shows each daily count in the calendar', async () => {
+  await openSummary('30 days');
+  expect(screen.getByLabelText('Tuesday 22 December, 25 lifts')).toBeOnTheScreen();
+});
+
+it("gives an area's dates, severity changes and worst level", async () => {
+  await openSummary('30 days');
+  expect(
+    screen.getByText(
+      '21 Dec – 1 Jan, resolved Watch, then Moderate on 23 Dec, then Mild on 28 Dec Worst level: Moderate',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('omits an area that was resolved before the period', async () => {
+  await openSummary('7 days');
+  expect(screen.getByText('No areas open in this period')).toBeOnTheScreen();
+});
+
+it('marks an unreadable day instead of counting it as zero', async () => {
+  app.storageFaults.failingReadKeys = /2026-12-22/;
+  await openSummary('30 days');
+  expect(screen.getByLabelText("Tuesday 22 December, couldn't be read")).toBeOnTheScreen();
+});
