@@ -6,12 +6,12 @@ const MAX_BYTECODE_BYTES = 6_000_000;
 const MAX_TOTAL_BYTES = 8_000_000;
 
 /** Runs `expo export` into `dist/<directoryName>`, logging to stderr, and returns that path. */
-function runExpoExport(directoryName, cliArguments) {
+function runExpoExport(directoryName, cliArguments, projectDirectory = '.') {
   const outputDirectory = path.resolve('dist', directoryName);
   execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--output-dir', outputDirectory, ...cliArguments],
-    { stdio: ['ignore', process.stderr, process.stderr] },
+    { cwd: projectDirectory, stdio: ['ignore', process.stderr, process.stderr] },
   );
   return outputDirectory;
 }
