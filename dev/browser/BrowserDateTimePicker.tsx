@@ -22,8 +22,14 @@ export function BrowserDateTimePicker({
   const { colors, dark } = useAppTheme();
   const codec = CODECS[mode];
   const [text, setText] = useState(codec.format(value));
+  const actions = (
+    <>
+      <Button label="Done" onPress={() => (text ? onConfirm(codec.parse(text)) : onDismiss())} />
+      <Button label="Cancel" variant="neutral" onPress={onDismiss} />
+    </>
+  );
   return (
-    <ModalDialog title={title} onDismiss={onDismiss}>
+    <ModalDialog title={title} actions={actions} onDismiss={onDismiss}>
       <input
         type={mode}
         aria-label={`${title} ${mode}`}
@@ -41,8 +47,6 @@ export function BrowserDateTimePicker({
         }}
         onChange={(event) => setText(event.target.value)}
       />
-      <Button label="Done" onPress={() => (text ? onConfirm(codec.parse(text)) : onDismiss())} />
-      <Button label="Cancel" variant="neutral" onPress={onDismiss} />
     </ModalDialog>
   );
 }

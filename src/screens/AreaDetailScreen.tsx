@@ -13,6 +13,7 @@ import { SectionHeader } from '../components/common/SectionHeader';
 import { StackHeader } from '../components/common/StackHeader';
 import { getClinicalTerm, getPointName } from '../data/pressurePoints';
 import { useAreaRecord } from '../hooks/useAreaRecord';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import type { RootScreenProps } from '../navigation/types';
 
 export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDetail'>) {
@@ -21,6 +22,15 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
   const { area } = record;
   const [openDialog, setOpenDialog] = useState<'resolve' | 'delete' | null>(null);
   const dialogProps = { areaId, onClose: () => setOpenDialog(null) };
+  const { isCompactHeight } = useLayoutMetrics();
+  const deleteButton = (
+    <Button
+      label="Delete area"
+      icon="trash-outline"
+      variant="dangerText"
+      onPress={() => setOpenDialog('delete')}
+    />
+  );
   return (
     <Screen
       header={
@@ -29,12 +39,7 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
       footer={
         <>
           <AreaStatusButton area={area} onResolvePress={() => setOpenDialog('resolve')} />
-          <Button
-            label="Delete area"
-            icon="trash-outline"
-            variant="dangerText"
-            onPress={() => setOpenDialog('delete')}
-          />
+          {!isCompactHeight && deleteButton}
         </>
       }
     >
@@ -62,6 +67,7 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
           onPress={() => navigation.navigate('AreaCorrection', { areaId })}
         />
       </RowGroup>
+      {isCompactHeight && deleteButton}
       {openDialog === 'resolve' && <ResolveAreaDialog {...dialogProps} />}
       {openDialog === 'delete' && <DeleteAreaDialog {...dialogProps} />}
     </Screen>

@@ -31,6 +31,7 @@ export function AreaFormScreen({ route }: RootScreenProps<'AreaForm'>) {
       <OpenedOnField latestDayKey={todayKey} />
       <TextField
         multiline
+        fillsHeight
         name="note"
         label="Note (optional)"
         characterLimit={MAX_AREA_NOTE_LENGTH}

@@ -25,6 +25,7 @@ export function AreaSeverityScreen({ route }: RootScreenProps<'AreaSeverity'>) {
       <SeverityField label="How does it look now?" />
       <TextField
         multiline
+        fillsHeight
         name="note"
         label="Note (optional)"
         characterLimit={MAX_AREA_NOTE_LENGTH}

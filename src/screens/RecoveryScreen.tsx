@@ -62,17 +62,18 @@ export function RecoveryScreen({ navigation }: RootScreenProps<'Recovery'>) {
         tone="error"
         title="Some saved data is damaged"
         message="Nothing has been changed yet. You can remove only the damaged part and keep the rest."
-      />
-      <RowGroup>
-        {invalidValues.map((value) => (
-          <ListRow
-            key={value.key}
-            leading={<IconTile name="warning" tone="error" />}
-            title={describeSubject(value.subject, todayKey)}
-            subtitle={describeOutcome(value)}
-          />
-        ))}
-      </RowGroup>
+      >
+        <RowGroup>
+          {invalidValues.map((value) => (
+            <ListRow
+              key={value.key}
+              leading={<IconTile name="warning" tone="error" />}
+              title={describeSubject(value.subject, todayKey)}
+              subtitle={describeOutcome(value)}
+            />
+          ))}
+        </RowGroup>
+      </StatusMessage>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ContentColumn } from '../components/common/ContentColumn';
 import { ScreenFrame } from '../components/common/ScreenFrame';
+import { ScrollArea } from '../components/common/ScrollArea';
 import { WakingTimeNotice } from '../components/common/WakingTimeNotice';
 import { HoldButton } from '../components/today/HoldButton';
 import { LiftButton } from '../components/today/LiftButton';
@@ -14,37 +15,49 @@ import { TodayHeader } from '../components/today/TodayHeader';
 import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { SPACING } from '../theme/metrics';
 
-/** "Lift done" is pinned in every layout. In landscape the ring has a pane of its own. */
+/**
+ * "Lift done" and the ring are on screen in every layout. The ring comes first where the alerts
+ * would push it out of view, and in landscape it has a pane of its own.
+ */
 export function TodayScreen() {
-  const { isLandscape, isLargeText } = useLayoutMetrics();
+  const { isCompactHeight, isLandscape, isLargeText } = useLayoutMetrics();
+  const alerts = (
+    <>
+      <ReminderBanner />
+      <WakingTimeNotice />
+      <SeverityBadge />
+    </>
+  );
+  const buttons = (
+    <ContentColumn style={styles.buttons}>
+      {!isLargeText && <HoldButton />}
+      <LiftButton />
+    </ContentColumn>
+  );
   return (
     <ScreenFrame>
       <View style={styles.panes}>
         {isLandscape && (
           <View style={styles.ringPane}>
-            <ScrollView contentContainerStyle={[styles.grow, styles.ringPaneContent]}>
-              <RingSection />
-            </ScrollView>
+            <ScrollArea>
+              <View style={styles.ringPaneContent}>
+                <RingSection />
+              </View>
+            </ScrollArea>
           </View>
         )}
         <View style={styles.mainPane}>
-          <ScrollView contentContainerStyle={styles.grow}>
+          <ScrollArea footer={buttons}>
             <TodayHeader />
-            <ContentColumn style={[styles.grow, styles.cards]}>
-              <ReminderBanner />
-              <WakingTimeNotice />
-              {!isLargeText && <SeverityBadge />}
+            <ContentColumn style={styles.cards}>
+              {!isCompactHeight && alerts}
               {!isLandscape && <RingSection />}
               {isLargeText && <HoldButton />}
-              {isLargeText && <SeverityBadge />}
+              {isCompactHeight && alerts}
               <QuietHoursOverrideCard />
               <ProgressCard />
             </ContentColumn>
-          </ScrollView>
-          <ContentColumn style={styles.buttons}>
-            {!isLargeText && <HoldButton />}
-            <LiftButton />
-          </ContentColumn>
+          </ScrollArea>
         </View>
       </View>
     </ScreenFrame>
@@ -54,9 +67,8 @@ export function TodayScreen() {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   ringPane: { flex: 2 },
-  ringPaneContent: { paddingLeft: SPACING.large, paddingVertical: SPACING.medium },
+  ringPaneContent: { flexGrow: 1, paddingLeft: SPACING.large, paddingVertical: SPACING.medium },
   mainPane: { flex: 3 },
-  grow: { flexGrow: 1 },
-  cards: { paddingBottom: SPACING.small },
-  buttons: { flexDirection: 'row', paddingTop: SPACING.extraSmall, paddingBottom: SPACING.medium },
+  cards: { flexGrow: 1, paddingBottom: SPACING.small },
+  buttons: { flexDirection: 'row', paddingBottom: SPACING.medium },
 });

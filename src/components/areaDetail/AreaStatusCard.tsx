@@ -10,8 +10,10 @@ import { formatCount } from '../../utils/formatCount';
 import { formatDate } from '../../utils/formatDate';
 import { Card } from '../common/Card';
 import { SeverityMarker } from '../common/SeverityMarker';
-import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
+
+/** Fits "Moderate" beside a three-digit duration at the default text size. */
+const MIN_INLINE_LAYOUT_WIDTH = 355;
 
 interface AreaStatusCardProps {
   area: SkinArea;
@@ -19,28 +21,37 @@ interface AreaStatusCardProps {
 
 export function AreaStatusCard({ area }: AreaStatusCardProps) {
   const todayKey = useTodayKey();
-  const { isLargeText } = useLayoutMetrics();
+  const { contentWidth, fontScale, isLargeText } = useLayoutMetrics();
+  const isInline = !isLargeText && contentWidth / fontScale >= MIN_INLINE_LAYOUT_WIDTH;
   const warning = getSeekCareMessage(area.severity);
   const status = area.resolvedOn
     ? `Resolved ${formatDate(area.resolvedOn, todayKey)}`
     : `Active since ${formatDate(area.openedOn, todayKey)}`;
+  const duration = (
+    <View style={isInline ? styles.inlineDuration : styles.stackedDuration}>
+      <ThemedText variant={isInline ? 'title' : 'heading'}>
+        {formatCount(getDaysOpen(area, todayKey), 'day')}
+      </ThemedText>
+      <ThemedText variant="secondary">
+        {area.resolvedOn ? 'open in total' : 'open so far'}
+      </ThemedText>
+    </View>
+  );
+  const statusText = <ThemedText variant="secondary">{status}</ThemedText>;
   return (
     <Card accessible>
-      <SplitRow>
-        <View style={[styles.severity, !isLargeText && styles.row]}>
-          <SeverityMarker severity={area.severity} size={52} />
-          <View style={styles.text}>
-            <ThemedText variant="title">{SEVERITY_LABELS[area.severity]}</ThemedText>
-            <ThemedText variant="secondary">{status}</ThemedText>
-          </View>
-        </View>
-        <View style={styles.text}>
-          <ThemedText variant="title">{formatCount(getDaysOpen(area, todayKey), 'day')}</ThemedText>
-          <ThemedText variant="secondary">
-            {area.resolvedOn ? 'open in total' : 'open so far'}
+      <View style={styles.row}>
+        <SeverityMarker severity={area.severity} size={52} />
+        <View style={styles.severity}>
+          <ThemedText variant={isLargeText ? 'heading' : 'title'}>
+            {SEVERITY_LABELS[area.severity]}
           </ThemedText>
+          {!isLargeText && statusText}
         </View>
-      </SplitRow>
+        {isInline && duration}
+      </View>
+      {isLargeText && statusText}
+      {!isInline && duration}
       <ThemedText color="onSurfaceVariant">{SEVERITY_DESCRIPTIONS[area.severity]}</ThemedText>
       {!!warning && (
         <ThemedText variant="bodyStrong" color="onSevereContainer">
@@ -52,7 +63,13 @@ export function AreaStatusCard({ area }: AreaStatusCardProps) {
 }
 
 const styles = StyleSheet.create({
-  severity: { gap: SPACING.medium, maxWidth: '100%' },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  severity: { flex: 1 },
+  inlineDuration: { alignItems: 'flex-end' },
+  stackedDuration: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.small,
+  },
 });

@@ -28,15 +28,16 @@ const SIDE_LABELS: Record<BodyView, string[]> = {
 
 interface BodyMapCardProps {
   view: BodyView;
+  width: number;
 }
 
 /** The figure with a button for each point: at its sides where they fit, otherwise in a list. */
-export function BodyMapCard({ view }: BodyMapCardProps) {
+export function BodyMapCard({ view, width }: BodyMapCardProps) {
   const navigation = useNavigation();
-  const { contentWidth, fontScale } = useLayoutMetrics();
+  const { fontScale } = useLayoutMetrics();
   const points = listMapPoints(view, useAppSelector(selectActiveAreas));
   const hasSideButtons =
-    contentWidth >= SIDE_BUTTONS_MIN_WIDTH && fontScale <= SIDE_BUTTONS_MAX_FONT_SCALE;
+    width >= SIDE_BUTTONS_MIN_WIDTH && fontScale <= SIDE_BUTTONS_MAX_FONT_SCALE;
   const openPoint = (pointId: PointId) => navigation.navigate('Point', { pointId });
 
   return (
@@ -53,7 +54,7 @@ export function BodyMapCard({ view }: BodyMapCardProps) {
           <BodyFigure
             view={view}
             points={points}
-            width={contentWidth}
+            width={width}
             hasLeaderLines={hasSideButtons}
             onPointPress={openPoint}
           />
@@ -62,7 +63,7 @@ export function BodyMapCard({ view }: BodyMapCardProps) {
               <PointButton
                 key={point.id}
                 point={point}
-                mapWidth={contentWidth}
+                mapWidth={width}
                 onPress={() => openPoint(point.id)}
               />
             ))}

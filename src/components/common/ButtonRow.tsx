@@ -20,5 +20,5 @@ export function ButtonRow({ buttons }: ButtonRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.medium },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.medium },
 });

@@ -27,15 +27,19 @@ export function ConfirmDialog({
     onConfirm();
   }
 
-  return (
-    <ModalDialog title={title} onDismiss={onClose}>
-      <ThemedText color="onSurfaceVariant">{message}</ThemedText>
+  const actions = (
+    <>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         onPress={handleConfirm}
       />
       <Button label={cancelLabel} variant="neutral" onPress={onClose} />
+    </>
+  );
+  return (
+    <ModalDialog title={title} actions={actions} onDismiss={onClose}>
+      <ThemedText color="onSurfaceVariant">{message}</ThemedText>
     </ModalDialog>
   );
 }

@@ -37,10 +37,12 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
-  const { isLargeText } = useLayoutMetrics();
+  const { isLargeText, isNarrow } = useLayoutMetrics();
+  const isValueStacked = isLargeText || (isNarrow && !!subtitle);
   const label = [title, subtitle, warning, value].filter(Boolean).join(', ');
   const titleColor: ColorName = isDestructive ? 'error' : 'onSurface';
 
+  const valueText = !!value && <ThemedText variant="bodyStrong">{value}</ThemedText>;
   const details = (
     <>
       {!!subtitle && <ThemedText variant="secondary">{subtitle}</ThemedText>}
@@ -49,9 +51,9 @@ export function ListRow({
           {warning}
         </ThemedText>
       )}
+      {isValueStacked && valueText}
     </>
   );
-  const valueText = !!value && <ThemedText variant="bodyStrong">{value}</ThemedText>;
   const content = (
     <>
       <View style={styles.line}>
@@ -65,11 +67,10 @@ export function ListRow({
           </ThemedText>
           {!isLargeText && details}
         </View>
-        {!isLargeText && valueText}
+        {!isValueStacked && valueText}
         {trailing ?? (onPress && <Icon name="chevron-forward" />)}
       </View>
       {isLargeText && details}
-      {isLargeText && valueText}
     </>
   );
 

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollArea } from './ScrollArea';
 import { ThemedText } from './ThemedText';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 
+/** In points at the default text size. */
 const MAX_DIALOG_WIDTH = 420;
+const DIALOG_PADDING = 20;
 
 interface ModalDialogProps {
   title: string;
   children: ReactNode;
+  /** Pinned, so that every choice stays in view at large text sizes. */
+  actions: ReactNode;
   onDismiss(): void;
 }
 
@@ -19,10 +25,17 @@ interface ModalDialogProps {
  * Open while mounted. The native modal confines screen-reader focus, which Paper's Portal does not
  * do on Android. The backdrop ignores taps, so a double tap on the opening button cannot close it.
  */
-export function ModalDialog({ title, children, onDismiss }: ModalDialogProps) {
+export function ModalDialog({ title, children, actions, onDismiss }: ModalDialogProps) {
   const { colors, isReduceMotionEnabled } = useAppTheme();
-  const { contentWidth } = useLayoutMetrics();
-  const width = Math.min(contentWidth, MAX_DIALOG_WIDTH);
+  const { contentWidth, fontScale, height } = useLayoutMetrics();
+  const insets = useSafeAreaInsets();
+  const surface = {
+    width: Math.min(contentWidth, MAX_DIALOG_WIDTH * fontScale),
+    // On iOS a percentage would refer to Paper's shadow layer, not to the screen.
+    maxHeight: height - insets.top - insets.bottom - 2 * SPACING.small,
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+  };
   return (
     <Modal
       transparent
@@ -33,23 +46,17 @@ export function ModalDialog({ title, children, onDismiss }: ModalDialogProps) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onDismiss}
     >
-      <Dialog
-        visible
-        dismissable={false}
-        style={[styles.dialog, { width, backgroundColor: colors.surface }]}
-        onDismiss={onDismiss}
-      >
-        <ScrollView
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ThemedText role="heading" variant="heading">
-            {title}
-          </ThemedText>
-          {children}
-        </ScrollView>
+      <Dialog visible dismissable={false} style={[styles.dialog, surface]} onDismiss={onDismiss}>
+        <View style={styles.body}>
+          <ScrollArea footer={<View style={styles.actions}>{actions}</View>}>
+            <View style={styles.content}>
+              <ThemedText role="heading" variant="heading">
+                {title}
+              </ThemedText>
+              {children}
+            </View>
+          </ScrollArea>
+        </View>
       </Dialog>
     </Modal>
   );
@@ -58,11 +65,12 @@ export function ModalDialog({ title, children, onDismiss }: ModalDialogProps) {
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    maxHeight: '94%',
     marginHorizontal: 0,
     marginVertical: 0,
+    borderWidth: 1,
     borderRadius: RADIUS.large,
   },
-  scroll: { marginTop: 0 },
-  content: { gap: SPACING.medium, padding: 20 },
+  body: { flexShrink: 1, marginTop: 0 },
+  content: { gap: SPACING.small, padding: DIALOG_PADDING, paddingBottom: SPACING.small },
+  actions: { gap: SPACING.medium, padding: DIALOG_PADDING, paddingTop: SPACING.extraSmall },
 });

@@ -32,8 +32,14 @@ function AndroidPicker({ mode, value, maximumDate, onConfirm, onDismiss }: DateT
 function IosPicker({ mode, title, value, maximumDate, onConfirm, onDismiss }: DateTimePickerProps) {
   const theme = useAppTheme();
   const [selectedDate, setSelectedDate] = useState(value);
+  const actions = (
+    <>
+      <Button label="Done" onPress={() => onConfirm(selectedDate)} />
+      <Button label="Cancel" variant="neutral" onPress={onDismiss} />
+    </>
+  );
   return (
-    <ModalDialog title={title} onDismiss={onDismiss}>
+    <ModalDialog title={title} actions={actions} onDismiss={onDismiss}>
       <DateTimePicker
         display="spinner"
         mode={mode}
@@ -43,8 +49,6 @@ function IosPicker({ mode, title, value, maximumDate, onConfirm, onDismiss }: Da
         style={styles.spinner}
         onValueChange={(_event, date) => setSelectedDate(date)}
       />
-      <Button label="Done" onPress={() => onConfirm(selectedDate)} />
-      <Button label="Cancel" variant="neutral" onPress={onDismiss} />
     </ModalDialog>
   );
 }

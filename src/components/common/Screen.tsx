@@ -1,8 +1,11 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, type Ref, use } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn } from './ContentColumn';
 import { ScreenFrame } from './ScreenFrame';
+import { ScrollArea } from './ScrollArea';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { SPACING } from '../../theme/metrics';
 
@@ -16,27 +19,27 @@ interface ScreenProps {
 /** A scrolling screen. Its header and footer are pinned where the height allows. */
 export function Screen({ children, header, footer, scrollRef }: ScreenProps) {
   const { isShort } = useLayoutMetrics();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomEdge = { paddingBottom: SPACING.small + (isAboveTabBar ? 0 : insets.bottom) };
+  const pinnedFooter = !isShort && !!footer && (
+    <ContentColumn style={[styles.footer, bottomEdge]}>{footer}</ContentColumn>
+  );
   return (
-    <ScreenFrame>
+    <ScreenFrame avoidsKeyboard={!isAboveTabBar}>
       {!isShort && header}
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grow}
-      >
+      <ScrollArea scrollRef={scrollRef} footer={pinnedFooter}>
         {isShort && header}
-        <ContentColumn style={[styles.content, styles.grow]}>
+        <ContentColumn style={[styles.content, !pinnedFooter && bottomEdge]}>
           {children}
           {isShort && footer}
         </ContentColumn>
-      </ScrollView>
-      {!isShort && footer && <ContentColumn style={styles.footer}>{footer}</ContentColumn>}
+      </ScrollArea>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  content: { paddingBottom: SPACING.small },
-  footer: { gap: SPACING.extraSmall, paddingTop: SPACING.extraSmall, paddingBottom: SPACING.small },
+  content: { flexGrow: 1, paddingBottom: SPACING.small },
+  footer: { gap: SPACING.extraSmall },
 });

@@ -1,24 +1,26 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, use } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../../theme/theme';
 
-/** Fills the screen, and keeps its children clear of the system bars and the keyboard. */
-export function ScreenFrame({ children }: PropsWithChildren) {
+interface ScreenFrameProps {
+  children: ReactNode;
+  avoidsKeyboard?: boolean;
+}
+
+/** Fills the screen inside the top and side insets. Content may scroll under the bottom inset. */
+export function ScreenFrame({ children, avoidsKeyboard = false }: ScreenFrameProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
   return (
     <KeyboardAvoidingView
-      enabled={!isAboveTabBar}
+      enabled={avoidsKeyboard}
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >

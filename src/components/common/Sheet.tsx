@@ -1,8 +1,9 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { ScrollArea } from './ScrollArea';
 import { ThemedText } from './ThemedText';
 import { useServices } from '../../context/ServicesContext';
 import { isContactBounce } from '../../domain/doubleTap';
@@ -43,10 +44,13 @@ export function Sheet({ title, subtitle, children, footer, scrollRef }: SheetPro
       <IconButton isRound label="Close" icon="close" color="surfaceVariant" onPress={closeSheet} />
     </View>
   );
+  const bottomEdge = { paddingBottom: SPACING.medium + insets.bottom };
+  const pinnedFooter = !isShort && !!footer && (
+    <View style={[styles.content, bottomEdge]}>{footer}</View>
+  );
   const panelStyle = {
     width: contentWidth + 2 * SPACING.large,
     marginTop: insets.top + SPACING.small,
-    paddingBottom: insets.bottom,
     backgroundColor: colors.background,
     borderColor: colors.outlineVariant,
   };
@@ -67,18 +71,13 @@ export function Sheet({ title, subtitle, children, footer, scrollRef }: SheetPro
         onAccessibilityEscape={closeSheet}
       >
         {!isShort && header}
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
+        <ScrollArea scrollRef={scrollRef} footer={pinnedFooter}>
           {isShort && header}
-          <View style={styles.content}>
+          <View style={[styles.content, !pinnedFooter && bottomEdge]}>
             {children}
             {isShort && footer}
           </View>
-        </ScrollView>
-        {!isShort && footer && <View style={styles.content}>{footer}</View>}
+        </ScrollArea>
       </View>
     </KeyboardAvoidingView>
   );
@@ -101,5 +100,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.medium,
   },
   titles: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.extraSmall },
-  content: { gap: SPACING.medium, paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium },
+  content: { gap: SPACING.medium, paddingHorizontal: SPACING.large, paddingBottom: SPACING.small },
 });

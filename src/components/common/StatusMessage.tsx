@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from './Icon';
@@ -10,19 +11,22 @@ interface StatusMessageProps {
   tone?: IconTone;
   title: string;
   message: string;
+  /** Details, shown at full width under the message. */
+  children?: ReactNode;
 }
 
 /** An icon, a title and one line of text, for an empty or failed state. */
-export function StatusMessage({ icon, tone, title, message }: StatusMessageProps) {
+export function StatusMessage({ icon, tone, title, message, children }: StatusMessageProps) {
   return (
     <View style={styles.container}>
       <IconTile isRound name={icon} tone={tone} size={72} />
       <ThemedText isCentered role="heading" variant="heading" style={styles.title}>
         {title}
       </ThemedText>
-      <ThemedText isCentered color="onSurfaceVariant">
+      <ThemedText isCentered color="onSurfaceVariant" style={styles.message}>
         {message}
       </ThemedText>
+      {!!children && <View style={styles.details}>{children}</View>}
     </View>
   );
 }
@@ -32,9 +36,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.extraSmall,
-    paddingHorizontal: SPACING.small,
+    gap: SPACING.small,
     paddingVertical: SPACING.extraLarge,
   },
-  title: { marginTop: SPACING.medium },
+  title: { marginTop: SPACING.small },
+  message: { paddingHorizontal: SPACING.extraLarge },
+  details: { alignSelf: 'stretch', marginTop: SPACING.large },
 });

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from './Button';
 import { HeaderFrame } from './HeaderFrame';
 import { SplitRow } from './SplitRow';
 import { ThemedText } from './ThemedText';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
 interface TabHeaderProps {
@@ -15,12 +16,13 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, leading, detail, action }: TabHeaderProps) {
+  const { isLargeText } = useLayoutMetrics();
   return (
     <HeaderFrame>
       <SplitRow>
         <View style={styles.title}>
           {leading}
-          <ThemedText role="heading" variant="title">
+          <ThemedText role="heading" variant={isLargeText ? 'heading' : 'title'}>
             {title}
           </ThemedText>
         </View>

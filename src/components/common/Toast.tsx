@@ -5,7 +5,7 @@ import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import type { ToastAction, ToastContent } from '../../hooks/useShowToast';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 
 const ICONS = {
@@ -21,7 +21,7 @@ interface ToastProps {
 
 export function Toast({ content: { type, message, actions = [] }, onActionPress }: ToastProps) {
   const { colors } = useAppTheme();
-  const { contentWidth } = useLayoutMetrics();
+  const { contentWidth, isNarrow } = useLayoutMetrics();
   const surface = {
     width: contentWidth,
     backgroundColor: colors.toast,
@@ -30,7 +30,7 @@ export function Toast({ content: { type, message, actions = [] }, onActionPress 
   return (
     <View testID="toast" style={[styles.toast, surface]}>
       <View style={styles.message}>
-        <Icon size={24} {...ICONS[type]} />
+        {!(isNarrow && actions.length > 0) && <Icon size={24} {...ICONS[type]} />}
         <ThemedText variant="bodyStrong" color="onToast">
           {message}
         </ThemedText>
@@ -57,7 +57,9 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    minHeight: MIN_TARGET_SIZE + 2 * SPACING.extraSmall,
     maxWidth: '100%',
     marginBottom: SPACING.extraLarge,
     padding: SPACING.extraSmall,
@@ -69,9 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,
-    minHeight: 60,
-    paddingLeft: SPACING.medium,
-    paddingVertical: SPACING.small,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: 10,
   },
   actions: {
     flexDirection: 'row',

@@ -30,10 +30,12 @@ export function Form<Input extends FieldValues, Output>({
   const scrollRef = useScrollToEndOnKeyboard();
   const { errors, submitCount } = options.form.formState;
   const hasSeverityError = 'severity' in errors;
+  const hasNoteError = 'note' in errors;
 
   useEffect(() => {
-    if (hasSeverityError) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [hasSeverityError, scrollRef, submitCount]);
+    if (hasNoteError) scrollRef.current?.scrollToEnd({ animated: false });
+    else if (hasSeverityError) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasNoteError, hasSeverityError, scrollRef, submitCount]);
 
   const layoutProps = { children, scrollRef, footer: <Button label="Save" onPress={submitForm} /> };
   return (

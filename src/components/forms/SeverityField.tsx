@@ -57,5 +57,5 @@ export function SeverityField({ label }: SeverityFieldProps) {
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.small },
-  option: { borderWidth: 2, paddingLeft: 14, paddingRight: 10, paddingVertical: SPACING.small },
+  option: { borderWidth: 2, paddingLeft: 14, paddingRight: 10, paddingVertical: 6 },
 });

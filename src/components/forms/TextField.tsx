@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -14,21 +15,37 @@ interface TextFieldProps extends TextInputProps {
   label: string;
   /** Shown in the character count. Longer text is kept, so that dictation is never cut off. */
   characterLimit?: number;
+  /** Takes the height that the rest of the form leaves free. */
+  fillsHeight?: boolean;
 }
 
-export function TextField({ name, label, characterLimit, ...inputProps }: TextFieldProps) {
+export function TextField({
+  name,
+  label,
+  characterLimit,
+  fillsHeight,
+  ...inputProps
+}: TextFieldProps) {
   const { colors, dark } = useAppTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController<Record<string, string>>({ name });
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
   const inputColors = {
     color: colors.onSurface,
     backgroundColor: colors.surface,
-    borderColor: error ? colors.error : colors.outline,
+    borderColor: error ? colors.error : validBorderColor,
   };
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur();
+  }
+
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, fillsHeight && styles.filling]}>
       <SplitRow style={styles.labels}>
         <ThemedText variant="bodyStrong">{label}</ThemedText>
         {characterLimit !== undefined && (
@@ -49,10 +66,12 @@ export function TextField({ name, label, characterLimit, ...inputProps }: TextFi
           TEXT_STYLES.body,
           styles.input,
           inputProps.multiline && styles.multiline,
+          fillsHeight && styles.filling,
           inputColors,
         ]}
         onChangeText={onChange}
-        onBlur={onBlur}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
         {...inputProps}
       />
       <FieldError message={error?.message} />
@@ -67,8 +86,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.large,
     paddingVertical: SPACING.medium,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderRadius: RADIUS.medium,
   },
   multiline: { minHeight: 96, verticalAlign: 'top' },
+  filling: { flexGrow: 1, minHeight: MIN_TARGET_SIZE },
 });

@@ -39,6 +39,7 @@ export function HistoryList<Item extends { id: string }, ItemSection>({
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={<ContentColumn style={styles.footer}>{footer}</ContentColumn>}
+      ListFooterComponentStyle={styles.grow}
       renderSectionHeader={({ section }) => (
         <ContentColumn style={styles.sectionHeader}>{renderSectionHeader(section)}</ContentColumn>
       )}
@@ -63,10 +64,11 @@ export function HistoryList<Item extends { id: string }, ItemSection>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.medium },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingBottom: SPACING.medium },
   sectionHeader: { paddingTop: SPACING.medium, paddingBottom: SPACING.small },
   row: { overflow: 'hidden' },
   firstRow: { borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
   lastRow: { borderBottomLeftRadius: RADIUS.medium, borderBottomRightRadius: RADIUS.medium },
-  footer: { paddingTop: SPACING.medium },
+  footer: { flexGrow: 1, paddingTop: SPACING.medium },
 });

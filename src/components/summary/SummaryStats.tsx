@@ -20,7 +20,7 @@ interface SummaryStatsProps {
 }
 
 export function SummaryStats({ days, dailyGoal }: SummaryStatsProps) {
-  const { isLargeText } = useLayoutMetrics();
+  const { isLargeText, isNarrow } = useLayoutMetrics();
   const totals = calculateSummaryTotals(days, dailyGoal);
   const stats = [
     {
@@ -49,7 +49,7 @@ export function SummaryStats({ days, dailyGoal }: SummaryStatsProps) {
             >
               <IconTile isRound name={icon} />
               <ThemedText variant="title">{value}</ThemedText>
-              <ThemedText isCentered variant="secondary">
+              <ThemedText isCentered variant={isNarrow && !isLargeText ? 'caption' : 'secondary'}>
                 {label}
               </ThemedText>
             </Card>

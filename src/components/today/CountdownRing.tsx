@@ -18,15 +18,16 @@ const MAX_DIGITS_FONT_SIZE = 68;
 const MIN_TITLE_RING_SIZE = 270;
 /** The share of the ring's diameter that text may span. */
 const TEXT_WIDTH_RATIO = 0.68;
+const DIGITS_ONLY_WIDTH_RATIO = 0.78;
 const DIGIT_WIDTH_EM = 0.64;
 const COLON_WIDTH_EM = 0.3;
 
-function getDigitsStyle(digits: string, ringSize: number) {
+function getDigitsStyle(digits: string, maxWidth: number) {
   const widthEm = [...digits].reduce(
     (sum, character) => sum + (character === ':' ? COLON_WIDTH_EM : DIGIT_WIDTH_EM),
     0,
   );
-  const fontSize = Math.min(MAX_DIGITS_FONT_SIZE, (ringSize * TEXT_WIDTH_RATIO) / widthEm);
+  const fontSize = Math.min(MAX_DIGITS_FONT_SIZE, maxWidth / widthEm);
   return { fontSize, lineHeight: fontSize * 1.2 };
 }
 
@@ -49,7 +50,8 @@ export function CountdownRing({ size, isTextOutside }: CountdownRingProps) {
     : getCountdownContent(countdown, intervalMs, formatTime);
 
   const statusVariant = size / fontScale >= MIN_TITLE_RING_SIZE ? 'title' : 'heading';
-  const textStyle = !isTextOutside && { maxWidth: size * TEXT_WIDTH_RATIO };
+  const maxWidth = size * (isTextOutside ? DIGITS_ONLY_WIDTH_RATIO : TEXT_WIDTH_RATIO);
+  const textStyle = !isTextOutside && { maxWidth };
   const labelText = (
     <ThemedText
       isCentered
@@ -83,7 +85,7 @@ export function CountdownRing({ size, isTextOutside }: CountdownRingProps) {
             <ThemedText
               variant="display"
               allowFontScaling={false}
-              style={[styles.digits, getDigitsStyle(digits, size)]}
+              style={[styles.digits, getDigitsStyle(digits, maxWidth)]}
             >
               {digits}
             </ThemedText>

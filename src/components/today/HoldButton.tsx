@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: 104,
     gap: 2,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.small,
     borderRadius: RADIUS.large,
   },

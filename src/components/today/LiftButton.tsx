@@ -10,7 +10,7 @@ import { Touchable } from '../common/Touchable';
 
 export function LiftButton() {
   const save = useSave();
-  const { isLargeText } = useLayoutMetrics();
+  const { isNarrow } = useLayoutMetrics();
   return (
     <Touchable
       aria-label="Lift done"
@@ -18,7 +18,7 @@ export function LiftButton() {
       style={styles.button}
       onPress={() => void save(logLift())}
     >
-      {!isLargeText && <Icon name="checkmark-circle" color="onPrimary" size={34} />}
+      {!isNarrow && <Icon name="checkmark-circle" color="onPrimary" size={34} />}
       <ThemedText isCentered variant="title" color="onPrimary">
         Lift done
       </ThemedText>

@@ -29,7 +29,7 @@ export function ProgressCard() {
 
   const progress = (
     <>
-      <SplitRow>
+      <SplitRow style={styles.totals}>
         <ThemedText color="onSurfaceVariant" style={styles.countLine}>
           <ThemedText variant="title">{liftCount}</ThemedText> {goalText}
         </ThemedText>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingVertical: SPACING.medium,
   },
+  totals: { alignItems: 'baseline' },
   countLine: { lineHeight: 34 },
   bar: { height: 10, borderRadius: RADIUS.full },
   lastLift: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -7,17 +7,21 @@ import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 const MAX_RING_SIZE = 290;
 /** The smallest ring that holds its label and caption at the default text size. */
 const MIN_RING_SIZE = 190;
+/** The share of the screen's height that the ring may take, with its text inside or outside. */
+const MAX_HEIGHT_RATIO = { textInside: 0.66, textOutside: 0.33 };
 
 /** Takes the free height of the screen and sizes the ring to it. */
 export function RingSection() {
-  const { fontScale, isLargeText } = useLayoutMetrics();
+  const { contentWidth, fontScale, height } = useLayoutMetrics();
   const [availableSize, setAvailableSize] = useState(MAX_RING_SIZE);
   const minSize = MIN_RING_SIZE * Math.max(1, fontScale);
+  const maxSize = Math.min(MAX_RING_SIZE, contentWidth);
 
-  if (isLargeText || minSize > MAX_RING_SIZE) {
+  if (minSize > Math.min(maxSize, height * MAX_HEIGHT_RATIO.textInside)) {
+    const size = Math.max(MIN_RING_SIZE, Math.min(maxSize, height * MAX_HEIGHT_RATIO.textOutside));
     return (
       <View style={[styles.section, styles.centered]}>
-        <CountdownRing isTextOutside size={MIN_RING_SIZE} />
+        <CountdownRing isTextOutside size={size} />
       </View>
     );
   }
@@ -32,7 +36,7 @@ export function RingSection() {
       <View style={[StyleSheet.absoluteFill, styles.centered]}>
         <CountdownRing
           isTextOutside={false}
-          size={Math.max(minSize, Math.min(MAX_RING_SIZE, availableSize))}
+          size={Math.max(minSize, Math.min(maxSize, availableSize))}
         />
       </View>
     </View>
