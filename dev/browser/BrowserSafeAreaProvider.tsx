@@ -7,9 +7,16 @@ const MIN_FRAMED_WINDOW = { width: 1000, height: 600 };
 const FRAME_MARGIN = 32;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const FRAME_INSETS = { ...NO_INSETS, top: 16, bottom: 8 };
+const STATUS_BAR_INSETS = { ...NO_INSETS, top: 20 };
+const MIN_NOTCHED_PHONE_HEIGHT = 750;
 const LANDSCAPE_INSETS = { top: 0, right: 47, bottom: 21, left: 47 };
 
 const hasPhoneInsets = new URLSearchParams(location.search).has('insets');
+
+function getPhoneInsets(width: number, height: number) {
+  if (width > height) return LANDSCAPE_INSETS;
+  return height < MIN_NOTCHED_PHONE_HEIGHT ? STATUS_BAR_INSETS : PHONE_METRICS.insets;
+}
 
 /** A wide window shows the app in a phone-sized frame. A smaller window is the phone's screen. */
 export function usePreviewMetrics() {
@@ -23,11 +30,10 @@ export function usePreviewMetrics() {
       insets: FRAME_INSETS,
     };
   }
-  const phoneInsets = width > height ? LANDSCAPE_INSETS : PHONE_METRICS.insets;
   return {
     isFramed,
     frame: { x: 0, y: 0, width, height },
-    insets: hasPhoneInsets ? phoneInsets : NO_INSETS,
+    insets: hasPhoneInsets ? getPhoneInsets(width, height) : NO_INSETS,
   };
 }
 

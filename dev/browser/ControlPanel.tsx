@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { type CSSProperties, useEffect, useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import type { BrowserServices } from './services';
 import { MINUTE_MS } from '../../src/domain/time';
@@ -7,6 +7,8 @@ import { enterForeground } from '../../src/state/slices/appThunks';
 import type { AppStore } from '../../src/state/store';
 import { formatInterval } from '../../src/utils/formatDuration';
 import { SCENARIOS } from '../scenarios/scenarios';
+
+import './controlPanel.css';
 
 const CLOCK_STEPS_MIN = [1, 10, 60, 1440];
 const FONT_SCALES = ['1.3', '1.6', '2'];
@@ -28,7 +30,7 @@ function QuerySelect({ label, parameter, emptyLabel, values }: QuerySelectProps)
   }
   return (
     <label>
-      {label}{' '}
+      {label}
       <select
         value={query.get(parameter) ?? ''}
         onChange={({ target }) => setParameter(target.value)}
@@ -66,8 +68,8 @@ export function ControlPanel(props: ControlPanelProps) {
   const pendingNotifications = notificationCenter.listPending();
 
   return (
-    <aside style={PANEL_STYLE}>
-      <b>Preview controls</b>
+    <aside className="control-panel">
+      <h2>Preview controls</h2>
       <QuerySelect
         label="Scenario"
         parameter="scenario"
@@ -76,7 +78,7 @@ export function ControlPanel(props: ControlPanelProps) {
       />
       <QuerySelect label="Text scale" parameter="fontScale" emptyLabel="1" values={FONT_SCALES} />
       <span>Clock: {format(clock.getNow(), 'EEE d MMM, HH:mm')}</span>
-      <span style={{ display: 'flex', flexWrap: 'wrap', gap: 4 }}>
+      <span className="clock-steps">
         {CLOCK_STEPS_MIN.map((minutes) => (
           <button key={minutes} onClick={() => advanceClock(minutes * MINUTE_MS)}>
             +{formatInterval(minutes)}
@@ -106,8 +108,8 @@ export function ControlPanel(props: ControlPanelProps) {
       >
         Answer a reminder
       </button>
-      <b>Scheduled notifications ({pendingNotifications.length})</b>
-      <ol style={{ margin: 0, overflowY: 'auto' }}>
+      <h3>Scheduled notifications ({pendingNotifications.length})</h3>
+      <ol>
         {notificationCenter.skinCheckTimes.map((timeOfDay) => (
           <li key={timeOfDay}>Daily {timeOfDay} skinCheck</li>
         ))}
@@ -120,15 +122,3 @@ export function ControlPanel(props: ControlPanelProps) {
     </aside>
   );
 }
-
-const PANEL_STYLE: CSSProperties = {
-  display: 'flex',
-  flexDirection: 'column',
-  gap: 10,
-  minHeight: 0,
-  padding: 16,
-  borderRadius: 16,
-  background: '#FFFFFF',
-  color: '#17241D',
-  font: '14px/1.4 system-ui, sans-serif',
-};

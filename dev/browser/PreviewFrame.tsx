@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { usePreviewMetrics } from './BrowserSafeAreaProvider';
+
+const PAGE_COLORS = { light: '#D5DCD8', dark: '#2A332E' };
+/**
+ * As on a phone, a multiline field grows with its text and draws its own focus. The body's height
+ * overrides the one that the stack navigator sets and stops updating when it unmounts.
+ */
+const PHONE_CSS = `
+  body { height: 100% !important }
+  textarea { field-sizing: content }
+  textarea, input:not([type=checkbox]) { outline: none }`;
 
 interface PreviewFrameProps {
   panel: ReactNode;
@@ -11,9 +21,13 @@ interface PreviewFrameProps {
 export function PreviewFrame({ panel, children }: PreviewFrameProps) {
   const { isFramed, frame } = usePreviewMetrics();
   const { width, height } = frame;
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <View style={styles.page}>
-      <View style={[{ width, height }, isFramed && styles.phone]}>{children}</View>
+    <View style={[styles.page, { backgroundColor: PAGE_COLORS[colorScheme] }]}>
+      <style>{PHONE_CSS}</style>
+      <View testID={`phone-${colorScheme}`} style={[{ width, height }, isFramed && styles.phone]}>
+        {children}
+      </View>
       {isFramed && (
         <View style={[styles.panel, { height, marginLeft: width / 2 + 24 }]}>{panel}</View>
       )}
@@ -27,7 +41,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: '#D5DCD8',
   },
   // The transform makes the frame the containing block of the toasts, which are `position: fixed`.
   phone: {

@@ -14,6 +14,12 @@ export interface BrowserServices extends StandInServices {
   advanceClock(durationMs: number): void;
 }
 
+declare global {
+  interface Window {
+    devServices: BrowserServices;
+  }
+}
+
 /** Without a `scenario`, the services use the browser's own clock and storage. */
 export function createBrowserServices(
   scenario: Scenario | undefined,

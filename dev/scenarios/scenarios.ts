@@ -65,6 +65,24 @@ function createLongContentEntries(now: number): StoreEntries {
   });
 }
 
+function createManyNotesEntries(now: number): StoreEntries {
+  const installedAt = now - 25 * DAY_MS;
+  const notes = Array.from({ length: 24 }, (_, index) => ({
+    at: installedAt + (index + 1) * DAY_MS,
+    text: 'No change since yesterday.',
+  }));
+  return createStoreEntries({ installedAt, areas: [createAreaHistory(installedAt, {}, notes)] });
+}
+
+function getDamagedLiftKey(now: number): string {
+  return getLiftKey(now - 12 * DAY_MS);
+}
+
+function createDamagedHistoryEntries(now: number): StoreEntries {
+  const contents = { installedAt: now - 20 * DAY_MS, lifts: [createLift(now - 15 * DAY_MS)] };
+  return { ...createStoreEntries(contents), [getDamagedLiftKey(now)]: TRUNCATED_ARRAY };
+}
+
 function createServiceScenario(configureServices: Scenario['configureServices']): Scenario {
   return { createEntries: createTypicalEntries, configureServices };
 }
@@ -89,6 +107,11 @@ export const SCENARIOS: Record<string, Scenario> = {
     createEntries: (now) => createTypicalEntries(now, getPauseChanges(60, now - MINUTE_MS)),
   },
   'hold-timer': { createEntries: (now) => createTypicalEntries(now, { holdDurationSeconds: 60 }) },
+  'short-waking-time': {
+    timeOfDay: '07:05',
+    createEntries: (now) => createTypicalEntries(now, { quietStart: '07:20' }),
+  },
+  'many-notes': { createEntries: createManyNotesEntries },
   'long-content': {
     timeOfDay: '10:48',
     createEntries: createLongContentEntries,
@@ -119,14 +142,12 @@ export const SCENARIOS: Record<string, Scenario> = {
       [getAreaKey('damaged')]: '{"area":{"id":"damaged","pointId":"heel-left","sev',
     }),
   },
-  'damaged-history': {
-    createEntries: (now) => ({
-      ...createStoreEntries({
-        installedAt: now - 20 * DAY_MS,
-        lifts: [createLift(now - 15 * DAY_MS)],
-      }),
-      [getLiftKey(now - 12 * DAY_MS)]: TRUNCATED_ARRAY,
-    }),
+  'damaged-history': { createEntries: createDamagedHistoryEntries },
+  'unreadable-history': {
+    createEntries: createDamagedHistoryEntries,
+    configureServices({ clock, storageFaults }) {
+      storageFaults.failingReadKeys = new RegExp(getDamagedLiftKey(clock.getNow()));
+    },
   },
   'newer-version': { createEntries: () => ({ [VERSION_KEY]: String(STORAGE_VERSION + 1) }) },
   crash: createServiceScenario(({ reminderScheduler }) => {
