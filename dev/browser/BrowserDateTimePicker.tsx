@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Button } from '../../src/components/common/Button';
 import { ModalDialog } from '../../src/components/common/ModalDialog';
 import { getDayKey, getTimeOfDay, parseDayKey, parseTimeOfDay } from '../../src/domain/time';
 import type { DateTimePickerProps } from '../../src/services/types';
@@ -22,14 +21,15 @@ export function BrowserDateTimePicker({
   const { colors, dark } = useAppTheme();
   const codec = CODECS[mode];
   const [text, setText] = useState(codec.format(value));
-  const actions = (
-    <>
-      <Button label="Done" onPress={() => (text ? onConfirm(codec.parse(text)) : onDismiss())} />
-      <Button label="Cancel" variant="neutral" onPress={onDismiss} />
-    </>
-  );
   return (
-    <ModalDialog title={title} actions={actions} onDismiss={onDismiss}>
+    <ModalDialog
+      title={title}
+      actions={[
+        { label: 'Done', onPress: () => (text ? onConfirm(codec.parse(text)) : onDismiss()) },
+        { label: 'Cancel', variant: 'neutral', onPress: onDismiss },
+      ]}
+      onDismiss={onDismiss}
+    >
       <input
         type={mode}
         aria-label={`${title} ${mode}`}

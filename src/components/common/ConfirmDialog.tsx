@@ -1,4 +1,3 @@
-import { Button } from './Button';
 import { ModalDialog } from './ModalDialog';
 import { ThemedText } from './ThemedText';
 
@@ -27,18 +26,19 @@ export function ConfirmDialog({
     onConfirm();
   }
 
-  const actions = (
-    <>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        onPress={handleConfirm}
-      />
-      <Button label={cancelLabel} variant="neutral" onPress={onClose} />
-    </>
-  );
   return (
-    <ModalDialog title={title} actions={actions} onDismiss={onClose}>
+    <ModalDialog
+      title={title}
+      actions={[
+        {
+          label: confirmLabel,
+          variant: isDestructive ? 'danger' : 'primary',
+          onPress: handleConfirm,
+        },
+        { label: cancelLabel, variant: 'neutral', onPress: onClose },
+      ]}
+      onDismiss={onClose}
+    >
       <ThemedText color="onSurfaceVariant">{message}</ThemedText>
     </ModalDialog>
   );

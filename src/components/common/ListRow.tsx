@@ -42,7 +42,9 @@ export function ListRow({
   const label = [title, subtitle, warning, value].filter(Boolean).join(', ');
   const titleColor: ColorName = isDestructive ? 'error' : 'onSurface';
 
-  const valueText = !!value && <ThemedText variant="bodyStrong">{value}</ThemedText>;
+  const valueText = !!value && (
+    <ThemedText variant={isValueStacked ? 'body' : 'bodyStrong'}>{value}</ThemedText>
+  );
   const details = (
     <>
       {!!subtitle && <ThemedText variant="secondary">{subtitle}</ThemedText>}

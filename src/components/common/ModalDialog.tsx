@@ -3,6 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button, type ButtonProps } from './Button';
 import { ScrollArea } from './ScrollArea';
 import { ThemedText } from './ThemedText';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
@@ -17,7 +18,7 @@ interface ModalDialogProps {
   title: string;
   children: ReactNode;
   /** Pinned, so that every choice stays in view at large text sizes. */
-  actions: ReactNode;
+  actions: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>[];
   onDismiss(): void;
 }
 
@@ -27,7 +28,7 @@ interface ModalDialogProps {
  */
 export function ModalDialog({ title, children, actions, onDismiss }: ModalDialogProps) {
   const { colors, isReduceMotionEnabled } = useAppTheme();
-  const { contentWidth, fontScale, height } = useLayoutMetrics();
+  const { contentWidth, fontScale, height, isLandscape } = useLayoutMetrics();
   const insets = useSafeAreaInsets();
   const surface = {
     width: Math.min(contentWidth, MAX_DIALOG_WIDTH * fontScale),
@@ -36,6 +37,13 @@ export function ModalDialog({ title, children, actions, onDismiss }: ModalDialog
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
   };
+  const buttons = (
+    <View style={[styles.actions, isLandscape && styles.actionRow]}>
+      {actions.map((action) => (
+        <Button key={action.label} style={isLandscape && styles.equalWidth} {...action} />
+      ))}
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -48,7 +56,7 @@ export function ModalDialog({ title, children, actions, onDismiss }: ModalDialog
     >
       <Dialog visible dismissable={false} style={[styles.dialog, surface]} onDismiss={onDismiss}>
         <View style={styles.body}>
-          <ScrollArea footer={<View style={styles.actions}>{actions}</View>}>
+          <ScrollArea footer={buttons}>
             <View style={styles.content}>
               <ThemedText role="heading" variant="heading">
                 {title}
@@ -73,4 +81,6 @@ const styles = StyleSheet.create({
   body: { flexShrink: 1, marginTop: 0 },
   content: { gap: SPACING.small, padding: DIALOG_PADDING, paddingBottom: SPACING.small },
   actions: { gap: SPACING.medium, padding: DIALOG_PADDING, paddingTop: SPACING.extraSmall },
+  actionRow: { flexDirection: 'row-reverse' },
+  equalWidth: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Button } from './Button';
 import { ModalDialog } from './ModalDialog';
 import type { DateTimePickerProps } from '../../services/types';
 import { useAppSelector } from '../../state/hooks';
@@ -32,14 +31,15 @@ function AndroidPicker({ mode, value, maximumDate, onConfirm, onDismiss }: DateT
 function IosPicker({ mode, title, value, maximumDate, onConfirm, onDismiss }: DateTimePickerProps) {
   const theme = useAppTheme();
   const [selectedDate, setSelectedDate] = useState(value);
-  const actions = (
-    <>
-      <Button label="Done" onPress={() => onConfirm(selectedDate)} />
-      <Button label="Cancel" variant="neutral" onPress={onDismiss} />
-    </>
-  );
   return (
-    <ModalDialog title={title} actions={actions} onDismiss={onDismiss}>
+    <ModalDialog
+      title={title}
+      actions={[
+        { label: 'Done', onPress: () => onConfirm(selectedDate) },
+        { label: 'Cancel', variant: 'neutral', onPress: onDismiss },
+      ]}
+      onDismiss={onDismiss}
+    >
       <DateTimePicker
         display="spinner"
         mode={mode}

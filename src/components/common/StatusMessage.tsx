@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.extraLarge,
   },
   title: { marginTop: SPACING.small },
-  message: { paddingHorizontal: SPACING.extraLarge },
+  message: { paddingHorizontal: SPACING.medium },
   details: { alignSelf: 'stretch', marginTop: SPACING.large },
 });

@@ -8,6 +8,9 @@ import { ThemedText } from './ThemedText';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
+/** From this scale a heading is as large as an unscaled title, and leaves room for the action. */
+const MIN_HEADING_FONT_SCALE = 1.4;
+
 interface TabHeaderProps {
   title: string;
   leading?: ReactNode;
@@ -16,13 +19,16 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, leading, detail, action }: TabHeaderProps) {
-  const { isLargeText } = useLayoutMetrics();
+  const { fontScale } = useLayoutMetrics();
   return (
     <HeaderFrame>
       <SplitRow>
         <View style={styles.title}>
           {leading}
-          <ThemedText role="heading" variant={isLargeText ? 'heading' : 'title'}>
+          <ThemedText
+            role="heading"
+            variant={fontScale >= MIN_HEADING_FONT_SCALE ? 'heading' : 'title'}
+          >
             {title}
           </ThemedText>
         </View>

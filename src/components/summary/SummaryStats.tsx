@@ -45,7 +45,7 @@ export function SummaryStats({ days, dailyGoal }: SummaryStatsProps) {
               role="group"
               aria-label={`${value} ${label}`}
               hasPadding={false}
-              style={[styles.card, !isLargeText && styles.equalWidth]}
+              style={[styles.card, isLargeText ? styles.wideCard : styles.equalWidth]}
             >
               <IconTile isRound name={icon} />
               <ThemedText variant="title">{value}</ThemedText>
@@ -70,6 +70,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.extraSmall,
     paddingVertical: SPACING.medium,
+  },
+  wideCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.medium,
+    paddingHorizontal: SPACING.large,
   },
   equalWidth: { flex: 1 },
 });
