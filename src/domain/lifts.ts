@@ -10,10 +10,13 @@ export interface LiftDay {
 /** Groups consecutive lifts that share a `dayKey`, keeping their order. */
 export function groupLiftsByDay(sortedLifts: LiftEvent[]): LiftDay[] {
   const days: LiftDay[] = [];
+  let currentDay: LiftDay | undefined;
   for (const lift of sortedLifts) {
-    const currentDay = days.at(-1);
-    if (currentDay?.dayKey === lift.dayKey) currentDay.lifts.push(lift);
-    else days.push({ dayKey: lift.dayKey, lifts: [lift] });
+    if (currentDay?.dayKey !== lift.dayKey) {
+      currentDay = { dayKey: lift.dayKey, lifts: [] };
+      days.push(currentDay);
+    }
+    currentDay.lifts.push(lift);
   }
   return days;
 }

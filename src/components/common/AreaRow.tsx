@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { ListRow } from './ListRow';
 import { SeverityMarker } from './SeverityMarker';
@@ -15,7 +16,7 @@ interface AreaRowProps {
 }
 
 /** Shows an area's severity and days open, and opens its detail screen. */
-export function AreaRow({ area, title, subtitle }: AreaRowProps) {
+export const AreaRow = memo(function AreaRow({ area, title, subtitle }: AreaRowProps) {
   const navigation = useNavigation();
   const todayKey = useTodayKey();
   return (
@@ -28,4 +29,4 @@ export function AreaRow({ area, title, subtitle }: AreaRowProps) {
       onPress={() => navigation.navigate('AreaDetail', { areaId: area.id })}
     />
   );
-}
+});

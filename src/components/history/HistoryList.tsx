@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -20,6 +20,36 @@ interface HistoryListProps<Item, ItemSection> {
   onEndReached?(): void;
 }
 
+interface HistoryCellProps<Item> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+  renderRow(item: Item): ReactNode;
+}
+
+/** SectionList re-renders every mounted cell whenever its window moves. */
+function HistoryCell<Item>({ item, isFirst, isLast, renderRow }: HistoryCellProps<Item>) {
+  const backgroundColor = useAppTheme().colors.surface;
+  return useMemo(
+    () => (
+      <ContentColumn>
+        <View
+          style={[
+            styles.row,
+            { backgroundColor },
+            isFirst && styles.firstRow,
+            isLast && styles.lastRow,
+          ]}
+        >
+          {!isFirst && <Divider />}
+          {renderRow(item)}
+        </View>
+      </ContentColumn>
+    ),
+    [backgroundColor, isFirst, isLast, item, renderRow],
+  );
+}
+
 /** A virtualised list that draws the rows of each section as one card. */
 export function HistoryList<Item extends { id: string }, ItemSection>({
   header,
@@ -29,7 +59,6 @@ export function HistoryList<Item extends { id: string }, ItemSection>({
   renderRow,
   onEndReached,
 }: HistoryListProps<Item, ItemSection>) {
-  const { colors } = useAppTheme();
   return (
     <SectionList<Item, ItemSection>
       testID="history-list"
@@ -44,19 +73,12 @@ export function HistoryList<Item extends { id: string }, ItemSection>({
         <ContentColumn style={styles.sectionHeader}>{renderSectionHeader(section)}</ContentColumn>
       )}
       renderItem={({ item, index, section }) => (
-        <ContentColumn>
-          <View
-            style={[
-              styles.row,
-              { backgroundColor: colors.surface },
-              index === 0 && styles.firstRow,
-              index === section.data.length - 1 && styles.lastRow,
-            ]}
-          >
-            {index > 0 && <Divider />}
-            {renderRow(item)}
-          </View>
-        </ContentColumn>
+        <HistoryCell
+          item={item}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+          renderRow={renderRow}
+        />
       )}
       onEndReached={onEndReached}
     />

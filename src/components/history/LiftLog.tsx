@@ -6,6 +6,7 @@ import { FailedPartitionRow } from './FailedPartitionRow';
 import { HistoryList } from './HistoryList';
 import { LiftRow } from './LiftRow';
 import { WeeklyChart } from './WeeklyChart';
+import type { LiftEvent } from '../../domain/records';
 import { useTodayKey } from '../../hooks/useClockSelector';
 import { useLiftLog } from '../../hooks/useLiftLog';
 import type { LiftLogSection } from '../../state/slices/liftLogSelectors';
@@ -17,6 +18,8 @@ import { ContentColumn } from '../common/ContentColumn';
 import { LoadingIndicator } from '../common/LoadingIndicator';
 import { SectionHeader } from '../common/SectionHeader';
 import { StatusMessage } from '../common/StatusMessage';
+
+const renderLiftRow = (lift: LiftEvent) => <LiftRow lift={lift} />;
 
 interface LiftLogProps {
   header: ReactElement | null;
@@ -71,7 +74,7 @@ export function LiftLog({ header }: LiftLogProps) {
       footer={renderFooter()}
       sections={sections}
       renderSectionHeader={renderSectionHeader}
-      renderRow={(lift) => <LiftRow lift={lift} />}
+      renderRow={renderLiftRow}
       onEndReached={loadOlderPage}
     />
   );

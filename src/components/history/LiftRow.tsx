@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { shallowEqual } from 'react-redux';
 
 import type { LiftEvent } from '../../domain/records';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
@@ -25,6 +26,11 @@ function renderSwipeHint() {
 
 interface LiftRowProps {
   lift: LiftEvent;
+}
+
+/** A save re-reads its partition, which gives every lift of that day a new identity. */
+function hasEqualLift(previous: LiftRowProps, next: LiftRowProps): boolean {
+  return shallowEqual(previous.lift, next.lift);
 }
 
 /** A tap, a long press and a swipe all open the same actions. */
@@ -62,7 +68,7 @@ export const LiftRow = memo(function LiftRow({ lift }: LiftRowProps) {
       />
     </Swipeable>
   );
-});
+}, hasEqualLift);
 
 const styles = StyleSheet.create({
   hint: {
