@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { ControlPanel } from './browser/ControlPanel';
 import { applyFontScale } from './browser/fontScale';
+import { enableLayoutEventsOnMove } from './browser/layoutEvents';
 import { PreviewFrame } from './browser/PreviewFrame';
 import { createBrowserServices } from './browser/services';
 import { getScenario } from './scenarios/scenarios';
@@ -19,6 +20,7 @@ const services = createBrowserServices(
 const store = createAppStore(services);
 
 applyFontScale(fontScale);
+enableLayoutEventsOnMove();
 Object.assign(window, { devServices: services });
 
 registerRootComponent(() => (
