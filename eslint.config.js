@@ -47,8 +47,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external']],
-          'newlines-between': 'always',
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -1,13 +1,13 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
+import { createAppStore } from '../src/state/store';
 import { ControlPanel } from './browser/ControlPanel';
 import { applyFontScale } from './browser/fontScale';
 import { enableLayoutEventsOnMove } from './browser/layoutEvents';
 import { PreviewFrame } from './browser/PreviewFrame';
 import { createBrowserServices } from './browser/services';
 import { getScenario } from './scenarios/scenarios';
-import { createAppStore } from '../src/state/store';
 
 const query = new URLSearchParams(location.search);
 const scenarioName = query.get('scenario');

@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 import { useEffect, useReducer } from 'react';
 
-import type { BrowserServices } from './services';
 import { MINUTE_MS } from '../../src/domain/time';
 import { enterForeground } from '../../src/state/slices/appThunks';
 import type { AppStore } from '../../src/state/store';
 import { formatInterval } from '../../src/utils/formatDuration';
 import { SCENARIOS } from '../scenarios/scenarios';
+import type { BrowserServices } from './services';
 
 import './controlPanel.css';
 

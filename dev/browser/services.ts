@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { BrowserSafeAreaProvider } from './BrowserSafeAreaProvider';
 import { setTimeOfDay } from '../../src/domain/time';
 import { createAudioService } from '../../src/services/audio';
 import type { Scenario } from '../scenarios/scenarios';
 import { createMemoryKeyValueStore } from '../standIns/keyValueStore';
 import { createStandInServices, type StandInServices } from '../standIns/services';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserSafeAreaProvider } from './BrowserSafeAreaProvider';
 
 const DEFAULT_SCENARIO_TIME = '15:31';
 

@@ -1,7 +1,7 @@
-import { createAreaHistory, createLift, createSkinCheck, type StoreContents } from './records';
 import { getResolveChange } from '../../src/domain/areaChanges';
 import { POINT_IDS, SEVERITIES } from '../../src/domain/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import { createAreaHistory, createLift, createSkinCheck, type StoreContents } from './records';
 
 const LIFTS_PER_DAY = 90;
 const SKIN_CHECKS_PER_DAY = 2;

@@ -1,6 +1,3 @@
-import { createLongTermContents } from './longTermContents';
-import { createAreaHistory, createLift, createStoreEntries } from './records';
-import { createTypicalContents } from './typicalContents';
 import { MAX_AREA_NOTE_LENGTH, MAX_LIFT_NOTE_LENGTH } from '../../src/domain/forms';
 import { type Settings, SEVERITIES } from '../../src/domain/records';
 import { getPauseChanges } from '../../src/domain/settings';
@@ -15,6 +12,9 @@ import {
 } from '../../src/services/storage/keys';
 import type { StoreEntries } from '../standIns/keyValueStore';
 import type { StandInServices } from '../standIns/services';
+import { createLongTermContents } from './longTermContents';
+import { createAreaHistory, createLift, createStoreEntries } from './records';
+import { createTypicalContents } from './typicalContents';
 
 export interface Scenario {
   /** The local "HH:mm" time at which the scenario starts. */

@@ -1,9 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 
-import { createAreaHistory, createLift, createSkinCheck, type StoreContents } from './records';
 import { getResolveChange } from '../../src/domain/areaChanges';
 import type { AreaRecord, LiftEvent, Severity } from '../../src/domain/records';
 import { MINUTE_MS, setTimeOfDay } from '../../src/domain/time';
+import { createAreaHistory, createLift, createSkinCheck, type StoreContents } from './records';
 
 /** Yesterday first. */
 const DAILY_LIFT_COUNTS = [

@@ -1,5 +1,5 @@
-import { waitForDelay } from './waitForDelay';
 import type { KeyValueStore } from '../../src/services/types';
+import { waitForDelay } from './waitForDelay';
 
 export type StoreEntries = Record<string, string>;
 

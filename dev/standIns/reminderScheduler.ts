@@ -1,7 +1,7 @@
-import type { FakeNotification, FakeNotificationCenter } from './notificationCenter';
-import { waitForDelay } from './waitForDelay';
 import type { ReminderScheduler } from '../../src/services/reminders/types';
 import type { Clock } from '../../src/services/types';
+import type { FakeNotification, FakeNotificationCenter } from './notificationCenter';
+import { waitForDelay } from './waitForDelay';
 
 export interface SchedulerFaults {
   failingMethod?: keyof ReminderScheduler;

@@ -1,9 +1,9 @@
+import { expo as appConfig } from '../../app.json';
+import type { Services } from '../../src/services/types';
 import { injectStorageFaults, type StorageFaults } from './keyValueStore';
 import { FakeNotificationCenter } from './notificationCenter';
 import { createFakeReminderScheduler, type SchedulerFaults } from './reminderScheduler';
 import { SimulatedSafeArea } from './SimulatedSafeArea';
-import { expo as appConfig } from '../../app.json';
-import type { Services } from '../../src/services/types';
 
 export interface StandInServices extends Services {
   notificationCenter: FakeNotificationCenter;

@@ -1,7 +1,7 @@
-import type { AreaNote, AreaRecord, Severity, SkinArea } from './records';
-import { getDayKey, toIsoString } from './time';
 import { getPointName } from '../data/pressurePoints';
 import { formatFullDate } from '../utils/formatDate';
+import type { AreaNote, AreaRecord, Severity, SkinArea } from './records';
+import { getDayKey, toIsoString } from './time';
 
 export interface ChangeContext {
   now: number;

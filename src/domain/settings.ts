@@ -72,7 +72,6 @@ export function getClockCorrectionChanges(settings: Settings, now: number): Sett
   const startsInFuture = (period: Period | null) => !!period && Date.parse(period.startAt) > now;
   const changes: SettingsChanges = {};
   if (Date.parse(settings.cycleAnchor) > now) changes.cycleAnchor = toIsoString(now);
-  if (settings.firstLaunchOn > getDayKey(now)) changes.firstLaunchOn = getDayKey(now);
   if (startsInFuture(settings.pause)) changes.pause = null;
   if (startsInFuture(settings.quietHoursOverride)) changes.quietHoursOverride = null;
   return changes;

@@ -7,9 +7,9 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { useSave } from './useSave';
 import { useServices } from '../context/ServicesContext';
 import type { AppThunk } from '../state/store';
+import { useSave } from './useSave';
 
 export interface FormSubmissionOptions<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;

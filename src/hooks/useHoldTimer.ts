@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { useClockSelector } from './useClockSelector';
-import { useSave } from './useSave';
 import { useServices } from '../context/ServicesContext';
 import { useAppSelector } from '../state/hooks';
 import { completeHold } from '../state/slices/holdThunks';
 import { selectHold } from '../state/slices/liftEntrySlice';
+import { useClockSelector } from './useClockSelector';
+import { useSave } from './useSave';
 
 /** Keeps the screen awake during a hold, and completes the hold when its time is up. */
 export function useHoldTimer(): void {

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useClockSelector } from './useClockSelector';
-import { useSave } from './useSave';
-import { useShowToast } from './useShowToast';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 import { isLiftDue } from '../domain/countdown';
 import { useAppSelector, useAppStore } from '../state/hooks';
 import { selectIsForeground } from '../state/slices/appSlice';
@@ -11,6 +9,8 @@ import { selectCountdown, selectNextReminderAt } from '../state/slices/countdown
 import { selectHold } from '../state/slices/liftEntrySlice';
 import { logLift } from '../state/slices/liftsThunks';
 import { deliverReminder, rescheduleReminders } from '../state/slices/remindersThunks';
+import { useClockSelector } from './useClockSelector';
+import { useSave } from './useSave';
 
 const REMINDER_MESSAGE = 'Time for a pressure relief lift';
 const REMINDER_TOAST_TIMEOUT_MS = 30_000;
@@ -20,7 +20,7 @@ export function useInAppAlert(isTodayFocused: boolean): void {
   const { accessibility, clock, reminderScheduler } = useServices();
   const store = useAppStore();
   const save = useSave();
-  const showToast = useShowToast();
+  const { showToast } = useToast();
   const isForeground = useAppSelector(selectIsForeground);
   const isHolding = useAppSelector(selectHold) !== null;
   const nextReminderAt = useClockSelector(selectNextReminderAt);

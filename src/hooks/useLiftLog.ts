@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectLiftLogSections } from '../state/slices/liftLogSelectors';
 import { selectLiftSet } from '../state/slices/liftsSlice';
-import { loadLiftPartitions } from '../state/slices/liftsThunks';
+import { loadPartitions } from '../state/slices/partitionThunks';
 
 const PARTITIONS_PER_PAGE = 7;
 
@@ -17,7 +17,7 @@ export function useLiftLog() {
   const hasOlderPage = partitionCount < utcDays.length;
 
   useEffect(() => {
-    void dispatch(loadLiftPartitions(utcDays.slice(0, partitionCount)));
+    void dispatch(loadPartitions('lifts', utcDays.slice(0, partitionCount)));
   }, [dispatch, partitionCount, utcDays]);
 
   function loadOlderPage() {

@@ -1,6 +1,6 @@
+import type { AppThunk } from '../state/store';
 import { useGoBack } from './useGoBack';
 import { useSave } from './useSave';
-import type { AppThunk } from '../state/store';
 
 /** Like `useSave`, but a successful save also closes the calling screen. */
 export function useSaveAndGoBack(): (thunk: AppThunk, announcement: string) => void {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useSave } from './useSave';
-import { useShowToast } from './useShowToast';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 import type { LoggedLift } from '../domain/doubleTap';
 import { useAppSelector } from '../state/hooks';
 import { selectIsForeground } from '../state/slices/appSlice';
 import { selectLastLoggedLift } from '../state/slices/liftEntrySlice';
 import { deleteLift } from '../state/slices/liftsThunks';
+import { useSave } from './useSave';
 
 const UNDO_TIMEOUT_MS = 5000;
 
@@ -17,7 +17,7 @@ export function useUndoLiftToast(): void {
   const { clock } = useServices();
   const navigation = useNavigation();
   const save = useSave();
-  const showToast = useShowToast();
+  const { showToast } = useToast();
   const isForeground = useAppSelector(selectIsForeground);
   const lastLoggedLift = useAppSelector(selectLastLoggedLift);
 

@@ -5,7 +5,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import { RootNavigator } from './RootNavigator';
 import { ToastHost } from '../components/common/ToastHost';
 import { useServices } from '../context/ServicesContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
@@ -13,6 +12,7 @@ import { useReduceMotion } from '../hooks/useReduceMotion';
 import { CrashScreen } from '../screens/CrashScreen';
 import { createTheme } from '../theme/theme';
 import { FONT_ASSETS } from '../theme/typography';
+import { RootNavigator } from './RootNavigator';
 
 /** Starts the app and surrounds the navigator with the theme, toasts and error boundary. */
 export function AppShell() {

@@ -1,9 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 
-import { getScreenOptions, SHEET_OPTIONS } from './screenOptions';
-import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList } from './types';
 import { useServices } from '../context/ServicesContext';
 import { AreaCorrectionScreen } from '../screens/AreaCorrectionScreen';
 import { AreaDetailScreen } from '../screens/AreaDetailScreen';
@@ -31,6 +28,9 @@ import { selectIsRequestingPermission } from '../state/slices/remindersSlice';
 import { selectSettings } from '../state/slices/settingsSlice';
 import type { RootState } from '../state/store';
 import { useAppTheme } from '../theme/theme';
+import { getScreenOptions, SHEET_OPTIONS } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
 
 const Stack = createStackNavigator<RootStackParamList>();
 

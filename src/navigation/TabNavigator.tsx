@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { AppEffects } from './AppEffects';
-import { TabBar } from './TabBar';
-import type { TabParamList } from './types';
 import { BodyMapScreen } from '../screens/BodyMapScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
+import { AppEffects } from './AppEffects';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

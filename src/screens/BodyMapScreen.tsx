@@ -9,9 +9,9 @@ import { Screen } from '../components/common/Screen';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { ScrollArea } from '../components/common/ScrollArea';
 import { TabHeader } from '../components/common/TabHeader';
+import { useToast } from '../context/ToastContext';
 import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { useSave } from '../hooks/useSave';
-import { useShowToast } from '../hooks/useShowToast';
 import type { TabParamList } from '../navigation/types';
 import { deleteSkinCheck, logSkinCheck } from '../state/slices/skinChecksThunks';
 import { SPACING } from '../theme/metrics';
@@ -23,7 +23,7 @@ export function BodyMapScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'BodyMap'>) {
   const save = useSave();
-  const showToast = useShowToast();
+  const { showToast } = useToast();
   const { contentWidth, isLandscape, isShort, safeWidth } = useLayoutMetrics();
   const view = route.params?.view ?? 'back';
 

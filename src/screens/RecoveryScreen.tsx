@@ -4,6 +4,7 @@ import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
+import { COLLECTION_LABELS } from '../data/collections';
 import { getPointName } from '../data/pressurePoints';
 import { useTodayKey } from '../hooks/useClockSelector';
 import { useSave } from '../hooks/useSave';
@@ -26,7 +27,7 @@ function describeSubject(subject: ValueSubject, todayKey: string): string {
     case 'lifts':
     case 'skinChecks': {
       const date = formatDate(getLocalDayKeys(subject.utcDay).main, todayKey, 'd MMMM');
-      return `${subject.type === 'lifts' ? 'Lifts' : 'Skin checks'} on ${date}`;
+      return `${COLLECTION_LABELS[subject.type]} on ${date}`;
     }
   }
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { FailedPartitionRow } from '../components/common/FailedPartitionRow';
 import { LoadingIndicator } from '../components/common/LoadingIndicator';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
@@ -38,18 +39,17 @@ export function SummaryScreen() {
         value={dayCount}
         onChange={setDayCount}
       />
-      {summary?.isIncomplete && (
-        <Notice
-          title="Some days couldn't be read"
-          message="They are left out of these figures."
-          action={{
-            label: 'Try again',
-            onPress: () => void dispatch(loadSummaryData(todayKey, dayCount)),
-          }}
-        />
-      )}
       {summary ? (
         <>
+          {summary.failedPartitions.length > 0 && (
+            <Notice
+              title="Some days couldn't be read"
+              message="They are left out of these figures."
+            />
+          )}
+          {summary.failedPartitions.map((partition) => (
+            <FailedPartitionRow key={partition.collection + partition.utcDay} {...partition} />
+          ))}
           <SummaryStats days={summary.days} dailyGoal={dailyGoal} />
           <LiftCalendar firstDayKey={firstDayKey} days={summary.days} dailyGoal={dailyGoal} />
           <SummaryAreas firstDayKey={firstDayKey} />

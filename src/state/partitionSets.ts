@@ -1,6 +1,15 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { freeze, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { type Collection, getLocalDayKeys } from '../services/storage/keys';
 import type { Partition, PartitionsByDay, PartitionSet } from '../services/storage/types';
+
+export interface FailedPartition {
+  collection: Collection;
+  utcDay: string;
+  /** The local day that contains most of `utcDay`. */
+  dayKey: string;
+  status: 'invalid' | 'unreadable';
+}
 
 interface TimedRecord {
   at: string;
@@ -19,7 +28,8 @@ export function mergePartitions<Item>(
       utcDays = [utcDay, ...utcDays].sort().reverse();
     }
   }
-  return { utcDays, partitions: { ...set.partitions, ...partitions } };
+  // Immer does not traverse a frozen object, which would otherwise cost one step per record.
+  return freeze({ utcDays, partitions: { ...set.partitions, ...partitions } });
 }
 
 const sortNewestFirst = weakMapMemoize(<Item extends TimedRecord>(partition: Partition<Item>) =>
@@ -39,5 +49,14 @@ export function listValidRecords<Item extends TimedRecord>(
 export function listUnreadUtcDays(set: PartitionSet<unknown>, utcDays: string[]): string[] {
   return utcDays.filter(
     (utcDay) => (set.partitions[utcDay]?.status ?? 'unreadable') === 'unreadable',
+  );
+}
+
+export function listFailedPartitions(
+  collection: Collection,
+  set: PartitionSet<unknown>,
+): FailedPartition[] {
+  return Object.entries(set.partitions).flatMap(([utcDay, { status }]) =>
+    status === 'valid' ? [] : { collection, utcDay, dayKey: getLocalDayKeys(utcDay).main, status },
   );
 }

@@ -6,8 +6,9 @@ import {
 } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
-import { type CoalescingQueue, createCoalescingQueue } from './coalescingQueue';
+import { type AppStorage, createStorage } from '../services/storage/storage';
 import type { Services } from '../services/types';
+import { type CoalescingQueue, createCoalescingQueue } from './coalescingQueue';
 import { appSlice } from './slices/appSlice';
 import { areasSlice } from './slices/areasSlice';
 import { liftEntrySlice } from './slices/liftEntrySlice';
@@ -15,7 +16,6 @@ import { liftsSlice } from './slices/liftsSlice';
 import { remindersSlice } from './slices/remindersSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { skinChecksSlice } from './slices/skinChecksSlice';
-import { type AppStorage, createStorage } from '../services/storage/storage';
 
 interface ThunkDependencies extends Services {
   storage: AppStorage;

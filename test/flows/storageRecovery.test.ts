@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAreaHistory, createLift, createStoreEntries } from '../../dev/scenarios/records';
 import { getInstant, setClock } from '../helpers/appClock';
-import { renderApp } from '../helpers/renderApp';
+import { renderApp, resumeAppAt } from '../helpers/renderApp';
 import { getButtonNames, getScheduledTimes } from '../helpers/screenQueries';
 import { enterText, openTab, pressButton } from '../helpers/userActions';
 
@@ -74,6 +74,23 @@ describe('with a damaged older day', () => {
     await pressButton('Keep the rest');
     expect(getButtonNames(/^\d|damaged/)).toEqual(['09:45', '08:30', '08:00']);
   });
+});
+
+it('repairs a damaged older day of skin checks from the Summary', async () => {
+  await renderApp({ entries: createEntries({ 'sitwell:skinChecks:2026-12-20': TRUNCATED_VALUE }) });
+  await openTab('History');
+  await pressButton('Summary');
+  await pressButton('Skin checks on 20 December are damaged');
+  await pressButton('Keep the rest');
+  expect(screen.queryByText("Some days couldn't be read")).toBeNull();
+});
+
+it('offers recovery on the next foreground after a save finds damage', async () => {
+  const app = await renderApp({ entries: createEntries() });
+  app.entries['sitwell:lifts:2027-01-08'] = TRUNCATED_VALUE;
+  await pressButton('Lift done');
+  await resumeAppAt('10:01');
+  expect(screen.getByText('Lifts on 8 January')).toBeOnTheScreen();
 });
 
 it('loads an unreadable older day on "Try again"', async () => {

@@ -1,12 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 
-import { advanceClock, getInstant, waitForIdle } from './appClock';
 import { App } from '../../App';
 import { createStoreEntries } from '../../dev/scenarios/records';
 import { createMemoryKeyValueStore } from '../../dev/standIns/keyValueStore';
 import { createStandInServices } from '../../dev/standIns/services';
 import { createAppStore } from '../../src/state/store';
+import { advanceClock, getInstant, waitForIdle } from './appClock';
 
 const appStateListeners = new Set();
 

@@ -1,12 +1,13 @@
-import { formatTime, parseTime } from './domainFixtures';
 import { createLift, createStoreEntries } from '../../dev/scenarios/records';
 import { createMemoryKeyValueStore } from '../../dev/standIns/keyValueStore';
 import { createStandInServices } from '../../dev/standIns/services';
 import { DAY_MS } from '../../src/domain/time';
 import { enterForeground } from '../../src/state/slices/appThunks';
+import { selectAreaRecordsById } from '../../src/state/slices/areasSlice';
 import { selectCountdown } from '../../src/state/slices/countdownSelectors';
 import { selectLiftDays } from '../../src/state/slices/liftsSlice';
 import { createAppStore } from '../../src/state/store';
+import { formatTime, parseTime } from './domainFixtures';
 
 /** Starts each test of the calling file at 10:00 on 8 January 2027, on fake timers. */
 export function installFakeClock() {
@@ -91,7 +92,7 @@ export function createHarness({ entries: initialEntries = undefined, ...contents
 
     getCountdown: () => selectCountdown(store.getState(), Date.now()),
     listLifts: () => selectLiftDays(store.getState()).flatMap((day) => day.lifts),
-    listAreaRecords: () => Object.values(store.getState().areas.entities),
+    listAreaRecords: () => Object.values(selectAreaRecordsById(store.getState())),
     listDeliveredKinds: () => services.notificationCenter.listDelivered().map(({ kind }) => kind),
     listPendingTimes: (kind = 'lift') =>
       services.notificationCenter

@@ -18,6 +18,7 @@ it("removes all of the app's keys and no other", async () => {
 
 it('returns the state to a first launch', async () => {
   await app.runAction(deleteAllData());
+  expect(app.listAreaRecords()).toEqual([]);
   expect(app.getState()).toMatchObject({
     settings: {
       intervalMin: 30,
@@ -27,7 +28,6 @@ it('returns the state to a first launch', async () => {
     },
     lifts: { utcDays: [] },
     skinChecks: { utcDays: [] },
-    areas: { ids: [] },
   });
 });
 

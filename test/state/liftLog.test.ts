@@ -1,10 +1,7 @@
 import { createLift } from '../../dev/scenarios/records';
 import { selectLiftLogSections } from '../../src/state/slices/liftLogSelectors';
-import {
-  loadLiftPartitions,
-  logBackdatedLift,
-  removeInvalidLifts,
-} from '../../src/state/slices/liftsThunks';
+import { logBackdatedLift } from '../../src/state/slices/liftsThunks';
+import { loadPartitions, repairPartition } from '../../src/state/slices/partitionThunks';
 import { parseTime } from '../helpers/domainFixtures';
 import {
   createDailyRecords,
@@ -16,7 +13,9 @@ import {
 installFakeClock();
 
 async function loadSections(app, partitionCount) {
-  await app.runAction(loadLiftPartitions(app.getState().lifts.utcDays.slice(0, partitionCount)));
+  await app.runAction(
+    loadPartitions('lifts', app.getState().lifts.utcDays.slice(0, partitionCount)),
+  );
   return selectLiftLogSections(app.getState(), partitionCount);
 }
 
@@ -92,7 +91,7 @@ describe('an older day that does not load', () => {
 
     it('keeps its valid lift when repaired', async () => {
       await loadOldestRows();
-      await app.runAction(removeInvalidLifts(UTC_DAY));
+      await app.runAction(repairPartition('lifts', UTC_DAY));
       await app.restartApp();
       expect(await loadOldestRows()).toEqual([2, 1, 2]);
     });
@@ -111,7 +110,7 @@ describe('an older day that does not load', () => {
 
     it('cannot be repaired', async () => {
       await loadOldestRows();
-      await app.runAction(removeInvalidLifts(UTC_DAY));
+      await app.runAction(repairPartition('lifts', UTC_DAY));
       expect(app.writtenKeys).toEqual([]);
     });
   });

@@ -5,6 +5,7 @@ import { listValidRecords } from '../../src/state/partitionSets';
 import { deleteAllData } from '../../src/state/slices/appThunks';
 import * as areaThunks from '../../src/state/slices/areasThunks';
 import * as liftThunks from '../../src/state/slices/liftsThunks';
+import { loadPartitions } from '../../src/state/slices/partitionThunks';
 import { handleReminderResponse } from '../../src/state/slices/responseThunks';
 import * as settingsThunks from '../../src/state/slices/settingsThunks';
 import * as skinCheckThunks from '../../src/state/slices/skinChecksThunks';
@@ -136,8 +137,8 @@ function expectValidNotifications({ app, expectedFailureCount }) {
 }
 
 async function expectStateToMatchModel({ app, model }) {
-  await app.dispatch(liftThunks.loadLiftPartitions(app.getState().lifts.utcDays));
-  await app.dispatch(skinCheckThunks.loadSkinCheckPartitions(app.getState().skinChecks.utcDays));
+  await app.dispatch(loadPartitions('lifts', app.getState().lifts.utcDays));
+  await app.dispatch(loadPartitions('skinChecks', app.getState().skinChecks.utcDays));
   expect(app.getState().settings).toMatchObject(model.settings);
   expect(app.listLifts()).toMatchObject(sortNewestFirst(model.lifts));
   expect(listSkinChecks(app)).toMatchObject(sortNewestFirst(model.skinChecks));

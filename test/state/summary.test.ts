@@ -1,4 +1,4 @@
-import { createAreaHistory, createSkinCheck } from '../../dev/scenarios/records';
+import { createAreaHistory, createLift, createSkinCheck } from '../../dev/scenarios/records';
 import { selectSummaryData } from '../../src/state/slices/summarySelectors';
 import { loadSummaryData } from '../../src/state/slices/summaryThunks';
 import { parseTime, TODAY_KEY } from '../helpers/domainFixtures';
@@ -41,6 +41,15 @@ it('marks the days before the first launch', async () => {
   expect(dayKeys).toEqual(['2027-01-02', '2027-01-03']);
 });
 
+it('starts from the oldest lift when the first launch is dated in the future', async () => {
+  const app = await launchHarness({
+    settings: { firstLaunchOn: '2030-01-01' },
+    lifts: [createLift(parseTime('2027-01-03T08:00'))],
+  });
+  const dayKeys = listDayKeys(await loadSummary(app, 7), (day) => day.isBeforeFirstLaunch);
+  expect(dayKeys).toEqual(['2027-01-02']);
+});
+
 it('counts a new area as a skin check on the day that it was logged', async () => {
   const app = await launchHarness({
     skinChecks: [createSkinCheck(parseTime('2027-01-03T08:00'))],
@@ -57,7 +66,7 @@ describe.each([
   it.each(['[{"id":', '{}'])('is incomplete for the value %s, which stays stored', async (json) => {
     const app = await launchHarness({ entries: { ...VERSION_1_ENTRIES, [key]: json } });
     const summary = await loadSummary(app, 90);
-    expect(summary.isIncomplete).toBe(true);
+    expect(summary.failedPartitions).toMatchObject([{ status: 'invalid' }]);
     expect(listDayKeys(summary, (day) => day.liftCount === null)).toEqual(expectedUnknownDayKeys);
     expect(app.writtenKeys).toEqual([]);
   });
@@ -65,8 +74,8 @@ describe.each([
   it('is incomplete until a failed read is retried', async () => {
     const app = await launchHarness({ entries: { ...VERSION_1_ENTRIES } });
     app.storageFaults.failingReadKeys = new RegExp(key);
-    expect((await loadSummary(app, 90)).isIncomplete).toBe(true);
+    expect((await loadSummary(app, 90)).failedPartitions).toMatchObject([{ status: 'unreadable' }]);
     app.storageFaults.failingReadKeys = undefined;
-    expect((await loadSummary(app, 90)).isIncomplete).toBe(false);
+    expect((await loadSummary(app, 90)).failedPartitions).toEqual([]);
   });
 });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TimelineEntry } from './TimelineEntry';
 import { SEVERITY_LABELS } from '../../data/severities';
 import { getInitialSeverity } from '../../domain/areas';
 import type { AreaNote, AreaRecord } from '../../domain/records';
@@ -14,6 +13,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { SeverityMarker } from '../common/SeverityMarker';
+import { TimelineEntry } from './TimelineEntry';
 
 const MARKER_SIZE = 32;
 const NOTES_PER_PAGE = 20;

@@ -1,6 +1,10 @@
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
+import type { BodyView } from '../../data/pressurePoints';
+import { SILHOUETTES } from '../../data/silhouettes';
+import type { PointId, Severity } from '../../domain/records';
+import { useAppTheme } from '../../theme/theme';
 import {
   FIGURE_SCALE,
   findNearestPoint,
@@ -11,10 +15,6 @@ import {
   type Position,
 } from './mapLayout';
 import type { MapPoint } from './mapPoints';
-import type { BodyView } from '../../data/pressurePoints';
-import { SILHOUETTES } from '../../data/silhouettes';
-import type { PointId, Severity } from '../../domain/records';
-import { useAppTheme } from '../../theme/theme';
 
 interface PointDotProps extends Position {
   severity: Severity | undefined;

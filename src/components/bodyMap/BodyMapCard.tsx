@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { BodyFigure } from './BodyFigure';
-import { describeMapPoint, listMapPoints } from './mapPoints';
-import { PointButton } from './PointButton';
 import { type BodyView, getPointName } from '../../data/pressurePoints';
 import { getSeekCareMessage } from '../../data/severities';
 import type { PointId } from '../../domain/records';
@@ -16,6 +13,9 @@ import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SeverityMarker } from '../common/SeverityMarker';
 import { ThemedText } from '../common/ThemedText';
+import { BodyFigure } from './BodyFigure';
+import { describeMapPoint, listMapPoints } from './mapPoints';
+import { PointButton } from './PointButton';
 
 const SIDE_BUTTONS_MIN_WIDTH = 324;
 const SIDE_BUTTONS_MAX_FONT_SCALE = 1.15;

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_MARKER_SIZE, BUTTON_PADDING, BUTTON_WIDTH, getButtonOrigin } from './mapLayout';
-import { describeMapPoint, type MapPoint } from './mapPoints';
 import { getPointName } from '../../data/pressurePoints';
 import { RADIUS } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { SeverityMarker } from '../common/SeverityMarker';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
+import { BUTTON_MARKER_SIZE, BUTTON_PADDING, BUTTON_WIDTH, getButtonOrigin } from './mapLayout';
+import { describeMapPoint, type MapPoint } from './mapPoints';
 
 interface PointButtonProps {
   point: MapPoint;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { ListRow } from './ListRow';
-import { SeverityMarker } from './SeverityMarker';
 import { getSeekCareMessage } from '../../data/severities';
 import { getDaysOpen } from '../../domain/areas';
 import type { SkinArea } from '../../domain/records';
 import { useTodayKey } from '../../hooks/useClockSelector';
 import { formatCount } from '../../utils/formatCount';
+import { ListRow } from './ListRow';
+import { SeverityMarker } from './SeverityMarker';
 
 interface AreaRowProps {
   area: SkinArea;

@@ -1,10 +1,10 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import { SPACING } from '../../theme/metrics';
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary', isProminent: true },

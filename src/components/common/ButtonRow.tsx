@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps } from './Button';
 import { SPACING } from '../../theme/metrics';
+import { Button, type ButtonProps } from './Button';
 
 interface ButtonRowProps {
   buttons: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>[];

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { ThemedText } from './ThemedText';
 import { SPACING } from '../../theme/metrics';
+import { ThemedText } from './ThemedText';
 
 interface FootnoteProps {
   children: string;

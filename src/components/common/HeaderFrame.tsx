@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, use, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ContentColumn } from './ContentColumn';
 import { HeaderHeightContext } from '../../context/HeaderHeightContext';
 import { HEADER_HEIGHT, SPACING } from '../../theme/metrics';
+import { ContentColumn } from './ContentColumn';
 
 /** Lays out a header and reports its height while its screen is focused. */
 export function HeaderFrame({ children }: PropsWithChildren) {

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   label: string;

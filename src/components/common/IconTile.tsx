@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { useAppTheme } from '../../theme/theme';
+import { Icon, type IconName } from './Icon';
 
 const TONES = {
   primary: { background: 'primaryContainer', foreground: 'primary' },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import type { ColorName } from '../../theme/colors';
-import { SPACING } from '../../theme/metrics';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'style'> {
   title: string;

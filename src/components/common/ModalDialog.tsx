@@ -3,12 +3,12 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, type ButtonProps } from './Button';
-import { ScrollArea } from './ScrollArea';
-import { ThemedText } from './ThemedText';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
+import { Button, type ButtonProps } from './Button';
+import { ScrollArea } from './ScrollArea';
+import { ThemedText } from './ThemedText';
 
 /** In points at the default text size. */
 const MAX_DIALOG_WIDTH = 420;

@@ -2,11 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { ModalDialog } from './ModalDialog';
 import type { DateTimePickerProps } from '../../services/types';
 import { useAppSelector } from '../../state/hooks';
 import { selectUses24HourClock } from '../../state/slices/appSlice';
 import { useAppTheme } from '../../theme/theme';
+import { ModalDialog } from './ModalDialog';
 
 /** Uses the imperative API, because the component reopens its dialog when a callback changes. */
 function AndroidPicker({ mode, value, maximumDate, onConfirm, onDismiss }: DateTimePickerProps) {

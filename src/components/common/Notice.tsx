@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import { RADIUS, SPACING } from '../../theme/metrics';
 
 // Both widths are in points at the default text size.
 const MIN_INLINE_LAYOUT_WIDTH = 340;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from './ThemedText';
-import { Touchable } from './Touchable';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
 
 const DEFAULT_MIN_TEXT_WIDTH = 56;
 const GRID_PADDING = SPACING.medium;

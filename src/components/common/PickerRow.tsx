@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ListRow, type ListRowProps } from './ListRow';
 import { useServices } from '../../context/ServicesContext';
 import type { DateTimePickerProps } from '../../services/types';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface PickerRowProps
   extends

@@ -3,11 +3,11 @@ import { type ReactNode, type Ref, use } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { SPACING } from '../../theme/metrics';
 import { ContentColumn } from './ContentColumn';
 import { ScreenFrame } from './ScreenFrame';
 import { ScrollArea } from './ScrollArea';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import { SPACING } from '../../theme/metrics';
 
 interface ScreenProps {
   children: ReactNode;

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../theme/metrics';
 import { SplitRow } from './SplitRow';
 import { ThemedText } from './ThemedText';
-import { SPACING } from '../../theme/metrics';
 
 interface SectionHeaderProps {
   title: string;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ChoiceProps } from './OptionGrid';
-import { ThemedText } from './ThemedText';
-import { Touchable } from './Touchable';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
+import type { ChoiceProps } from './OptionGrid';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const { colors } = useAppTheme();

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import type { Severity } from '../../domain/records';
 import { RADIUS } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
+import { Icon } from './Icon';
 
 const MARKERS = {
   watch: { icon: 'eye', fill: 'watch', outline: 'watchOutline', foreground: 'onWatch' },

@@ -1,7 +1,7 @@
-import { ListRow, type ListRowProps } from './ListRow';
-import { SeverityMarker } from './SeverityMarker';
 import { SEVERITY_DESCRIPTIONS, SEVERITY_LABELS } from '../../data/severities';
 import type { Severity } from '../../domain/records';
+import { ListRow, type ListRowProps } from './ListRow';
+import { SeverityMarker } from './SeverityMarker';
 
 interface SeverityRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   severity: Severity;

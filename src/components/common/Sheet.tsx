@@ -2,15 +2,15 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './IconButton';
-import { ScrollArea } from './ScrollArea';
-import { ThemedText } from './ThemedText';
 import { useServices } from '../../context/ServicesContext';
 import { isContactBounce } from '../../domain/doubleTap';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
+import { IconButton } from './IconButton';
+import { ScrollArea } from './ScrollArea';
+import { ThemedText } from './ThemedText';
 
 interface SheetProps {
   title: string;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '../../hooks/useGoBack';
+import { SPACING } from '../../theme/metrics';
 import { HeaderFrame } from './HeaderFrame';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
-import { useGoBack } from '../../hooks/useGoBack';
-import { SPACING } from '../../theme/metrics';
 
 interface StackHeaderProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../theme/metrics';
 import type { IconName } from './Icon';
 import { IconTile, type IconTone } from './IconTile';
 import { ThemedText } from './ThemedText';
-import { SPACING } from '../../theme/metrics';
 
 interface StatusMessageProps {
   icon: IconName;

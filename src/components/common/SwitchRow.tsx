@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow, type ListRowProps } from './ListRow';
 import { RADIUS } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { Button, type ButtonProps } from './Button';
 import { HeaderFrame } from './HeaderFrame';
 import { SplitRow } from './SplitRow';
 import { ThemedText } from './ThemedText';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import { RADIUS, SPACING } from '../../theme/metrics';
 
 /** From this scale a heading is as large as an unscaled title, and leaves room for the action. */
 const MIN_HEADING_FONT_SCALE = 1.4;

@@ -1,7 +1,7 @@
-import type { ListRowProps } from './ListRow';
-import { PickerRow } from './PickerRow';
 import { getTimeOfDay, parseTimeOfDay } from '../../domain/time';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import type { ListRowProps } from './ListRow';
+import { PickerRow } from './PickerRow';
 
 interface TimeRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   timeOfDay: string;

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { ToastAction, ToastContent } from '../../context/ToastContext';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { useAppTheme } from '../../theme/theme';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
-import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
-import type { ToastAction, ToastContent } from '../../hooks/useShowToast';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { useAppTheme } from '../../theme/theme';
 
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'toastAccent' },

@@ -2,7 +2,6 @@ import { type PropsWithChildren, useEffect, useMemo, useRef, useState } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 
-import { Toast } from './Toast';
 import { HeaderHeightContext } from '../../context/HeaderHeightContext';
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -14,6 +13,7 @@ import {
 import { isContactBounce } from '../../domain/doubleTap';
 import { HEADER_HEIGHT } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
+import { Toast } from './Toast';
 
 const DEFAULT_TIMEOUT_MS = 5000;
 const ANIMATION_DURATION_MS = 150;

@@ -1,7 +1,7 @@
-import { Notice } from './Notice';
 import { isWakingTimeTooShort } from '../../domain/settings';
 import { useAppSelector } from '../../state/hooks';
 import { selectSettings } from '../../state/slices/settingsSlice';
+import { Notice } from './Notice';
 
 /** Appears when the time outside quiet hours is too short for any reminder. */
 export function WakingTimeNotice() {

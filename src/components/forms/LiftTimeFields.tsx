@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 
-import { FieldError } from './FieldError';
 import { addDaysToDayKey } from '../../domain/time';
 import { useTodayKey } from '../../hooks/useClockSelector';
 import { RowGroup } from '../common/RowGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TimeRow } from '../common/TimeRow';
+import { FieldError } from './FieldError';
 
 interface LiftTimeValues {
   dayKey: string;

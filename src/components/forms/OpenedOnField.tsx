@@ -1,12 +1,12 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { useController } from 'react-hook-form';
 
-import { FieldError } from './FieldError';
 import { getDayKey, parseDayKey } from '../../domain/time';
 import { useTodayKey } from '../../hooks/useClockSelector';
 import { formatRelativeDate } from '../../utils/formatDate';
 import { PickerRow } from '../common/PickerRow';
 import { RowGroup } from '../common/RowGroup';
+import { FieldError } from './FieldError';
 
 interface OpenedOnFieldProps {
   latestDayKey: string;

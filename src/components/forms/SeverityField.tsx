@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from './FieldError';
 import { getSeekCareMessage, SKIN_TONE_MESSAGE } from '../../data/severities';
 import { SEVERITIES, type Severity } from '../../domain/records';
 import { SPACING } from '../../theme/metrics';
@@ -11,6 +10,7 @@ import { Footnote } from '../common/Footnote';
 import { Icon } from '../common/Icon';
 import { SectionHeader } from '../common/SectionHeader';
 import { SeverityRow } from '../common/SeverityRow';
+import { FieldError } from './FieldError';
 
 interface SeverityFieldProps {
   label: string;

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { FieldError } from './FieldError';
 import { countCharacters } from '../../domain/forms';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { TEXT_STYLES } from '../../theme/typography';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends TextInputProps {
   name: string;

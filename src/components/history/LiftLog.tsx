@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FailedPartitionRow } from './FailedPartitionRow';
-import { HistoryList } from './HistoryList';
-import { LiftRow } from './LiftRow';
-import { WeeklyChart } from './WeeklyChart';
 import type { LiftEvent } from '../../domain/records';
 import { useTodayKey } from '../../hooks/useClockSelector';
 import { useLiftLog } from '../../hooks/useLiftLog';
@@ -15,9 +11,13 @@ import { formatCount } from '../../utils/formatCount';
 import { formatRelativeDate } from '../../utils/formatDate';
 import { Button } from '../common/Button';
 import { ContentColumn } from '../common/ContentColumn';
+import { FailedPartitionRow } from '../common/FailedPartitionRow';
 import { LoadingIndicator } from '../common/LoadingIndicator';
 import { SectionHeader } from '../common/SectionHeader';
 import { StatusMessage } from '../common/StatusMessage';
+import { HistoryList } from './HistoryList';
+import { LiftRow } from './LiftRow';
+import { WeeklyChart } from './WeeklyChart';
 
 const renderLiftRow = (lift: LiftEvent) => <LiftRow lift={lift} />;
 
@@ -31,7 +31,7 @@ export function LiftLog({ header }: LiftLogProps) {
   const { sections, isLoading, isEmpty, hasOlderPage, loadOlderPage } = useLiftLog();
 
   function renderSectionHeader({ dayKey, data, failedPartition }: LiftLogSection) {
-    if (failedPartition) return <FailedPartitionRow dayKey={dayKey} {...failedPartition} />;
+    if (failedPartition) return <FailedPartitionRow {...failedPartition} />;
     return (
       <SectionHeader
         title={formatRelativeDate(dayKey, todayKey, 'EEE, d MMM')}

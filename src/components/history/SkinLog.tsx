@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { HistoryList } from './HistoryList';
 import { getPointName } from '../../data/pressurePoints';
 import { SEVERITY_LABELS } from '../../data/severities';
 import type { SkinArea } from '../../domain/records';
@@ -12,6 +11,7 @@ import { formatDateRange } from '../../utils/formatDate';
 import { AreaRow } from '../common/AreaRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { StatusMessage } from '../common/StatusMessage';
+import { HistoryList } from './HistoryList';
 
 interface SkinLogProps {
   header: ReactElement | null;

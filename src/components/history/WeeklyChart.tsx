@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { GoalLine, HorizontalBars, VerticalBars } from './ChartBars';
 import { CHART_DAY_COUNT } from '../../domain/lifts';
 import { listDayKeys } from '../../domain/time';
 import { useTodayKey } from '../../hooks/useClockSelector';
@@ -15,6 +14,7 @@ import { formatDayKey } from '../../utils/formatDate';
 import { Card } from '../common/Card';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
+import { GoalLine, HorizontalBars, VerticalBars } from './ChartBars';
 
 export function WeeklyChart() {
   const todayKey = useTodayKey();

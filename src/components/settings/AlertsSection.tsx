@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
 import { useSettings } from '../../hooks/useSettings';
-import { useShowToast } from '../../hooks/useShowToast';
 import { useAppDispatch } from '../../state/hooks';
 import { sendTestReminder, TEST_REMINDER_DELAY_SECONDS } from '../../state/slices/remindersThunks';
 import { ListRow } from '../common/ListRow';
@@ -12,7 +12,7 @@ import { SwitchRow } from '../common/SwitchRow';
 
 export function AlertsSection() {
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { showToast } = useToast();
   const { systemSettings } = useServices();
   const { settings, saveSettings } = useSettings();
 

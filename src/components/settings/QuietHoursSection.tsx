@@ -1,6 +1,6 @@
+import { useToast } from '../../context/ToastContext';
 import type { SettingsChanges } from '../../domain/settings';
 import { useSettings } from '../../hooks/useSettings';
-import { useShowToast } from '../../hooks/useShowToast';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { SwitchRow } from '../common/SwitchRow';
@@ -8,7 +8,7 @@ import { TimeRow } from '../common/TimeRow';
 import { WakingTimeNotice } from '../common/WakingTimeNotice';
 
 export function QuietHoursSection() {
-  const showToast = useShowToast();
+  const { showToast } = useToast();
   const { settings, saveSettings } = useSettings();
 
   function saveQuietHours(changes: SettingsChanges) {

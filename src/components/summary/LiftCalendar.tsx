@@ -1,7 +1,6 @@
 import { getISODay } from 'date-fns/getISODay';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarCell, CELL_COLORS } from './CalendarCell';
 import type { SummaryDay } from '../../domain/summary';
 import { parseDayKey } from '../../domain/time';
 import { useTodayKey } from '../../hooks/useClockSelector';
@@ -12,6 +11,7 @@ import { formatDayKey } from '../../utils/formatDate';
 import { Card } from '../common/Card';
 import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
+import { CalendarCell, CELL_COLORS } from './CalendarCell';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 /** Just under a seventh, so that rounding never wraps the last column. */

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RingArc } from './RingArc';
-import { getCountdownContent, getHoldContent } from './ringContent';
 import { getIntervalMs } from '../../domain/cycle';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
@@ -13,6 +11,8 @@ import { selectSettings } from '../../state/slices/settingsSlice';
 import { SPACING } from '../../theme/metrics';
 import { Icon } from '../common/Icon';
 import { ThemedText } from '../common/ThemedText';
+import { RingArc } from './RingArc';
+import { getCountdownContent, getHoldContent } from './ringContent';
 
 const MAX_DIGITS_FONT_SIZE = 68;
 const MIN_TITLE_RING_SIZE = 270;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountdownRing } from './CountdownRing';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
+import { CountdownRing } from './CountdownRing';
 
 const MAX_RING_SIZE = 290;
 /** The smallest ring that holds its label and caption at the default text size. */

@@ -1,7 +1,6 @@
 import { COLLECTION, parse as parsePartialJson } from 'partial-json';
 import * as z from 'zod';
 
-import type { Collection, CollectionRecords } from './keys';
 import {
   areaNoteSchema,
   type AreaRecord,
@@ -15,6 +14,7 @@ import {
   skinCheckSchema,
 } from '../../domain/records';
 import { getDayKey, parseDayKey } from '../../domain/time';
+import type { Collection, CollectionRecords } from './keys';
 
 /** When `isValid` is false, `value` holds the part of the stored value that passed validation. */
 export interface ParseResult<Value> {

@@ -37,24 +37,15 @@ export function createStorage(store: KeyValueStore) {
       return loadStoredData(store, now).catch(() => ({ status: 'unreadable' }));
     },
 
+    readPartition<Name extends Collection>(collection: Name, utcDay: string) {
+      return readPartition(store, collection, utcDay);
+    },
+
     readPartitions<Name extends Collection>(collection: Name, utcDays: string[]) {
       return readPartitions(store, collection, utcDays);
     },
 
     writePartition,
-
-    /** Applies `updateRecords` to the stored records, so that unread records are never lost. */
-    async updatePartition<Name extends Collection>(
-      collection: Name,
-      utcDay: string,
-      updateRecords: (records: CollectionRecords[Name][]) => CollectionRecords[Name][],
-    ) {
-      const { status, records } = await readPartition(store, collection, utcDay);
-      if (status !== 'valid') {
-        throw new Error(`Cannot update ${getPartitionKey(collection, utcDay)}: value is ${status}`);
-      }
-      return writePartition(collection, utcDay, updateRecords(records));
-    },
 
     writeVersion: () => writeValue(VERSION_KEY, STORAGE_VERSION),
     writeSettings: (settings: Settings) => writeValue(SETTINGS_KEY, settings),

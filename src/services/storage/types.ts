@@ -1,5 +1,5 @@
-import type { Collection } from './keys';
 import type { AreaRecord, LiftEvent, PointId, Settings, SkinCheck } from '../../domain/records';
+import type { Collection } from './keys';
 
 /** The records of one UTC day. An invalid partition holds those that passed validation. */
 export interface Partition<Item> {

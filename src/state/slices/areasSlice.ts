@@ -1,33 +1,36 @@
-import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import { dataLoaded } from './appSlice';
 import { listActiveAreas, listResolvedAreas } from '../../domain/areas';
 import type { AreaRecord } from '../../domain/records';
+import { dataLoaded } from './appSlice';
 
-const areasAdapter = createEntityAdapter({ selectId: (record: AreaRecord) => record.area.id });
+const initialState: Record<string, AreaRecord> = {};
 
 export const areasSlice = createSlice({
   name: 'areas',
-  initialState: areasAdapter.getInitialState(),
+  initialState,
   reducers: {
-    areaSaved: areasAdapter.setOne,
-    areaDeleted: areasAdapter.removeOne,
+    areaSaved(state, { payload: record }: PayloadAction<AreaRecord>) {
+      state[record.area.id] = record;
+    },
+    areaDeleted(state, { payload: areaId }: PayloadAction<string>) {
+      delete state[areaId];
+    },
   },
   extraReducers(builder) {
-    builder.addCase(dataLoaded, (state, action) =>
-      areasAdapter.setAll(state, action.payload.areas),
+    // Immer does not traverse a frozen record, which saves one step per note at launch.
+    builder.addCase(dataLoaded, (_state, action) =>
+      Object.fromEntries(action.payload.areas.map((record) => [record.area.id, freeze(record)])),
     );
   },
 });
 
 export const { areaSaved, areaDeleted } = areasSlice.actions;
 
-const areaSelectors = areasAdapter.getSelectors(areasSlice.selectSlice);
+export const selectAreaRecordsById = areasSlice.selectSlice;
 
-export const selectAreaRecordsById = areaSelectors.selectEntities;
-
-export const selectAreas = createSelector([areaSelectors.selectAll], (records) =>
-  records.map((record) => record.area),
+export const selectAreas = createSelector([selectAreaRecordsById], (recordsById) =>
+  Object.values(recordsById).map((record) => record.area),
 );
 export const selectActiveAreas = createSelector([selectAreas], listActiveAreas);
 export const selectResolvedAreas = createSelector([selectAreas], listResolvedAreas);

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { backgroundEntered, dataLoaded } from './appSlice';
 import type { LoggedLift } from '../../domain/doubleTap';
+import { backgroundEntered, dataLoaded } from './appSlice';
 
 export interface Hold {
   startAt: number;

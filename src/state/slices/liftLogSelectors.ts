@@ -2,13 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { LiftEvent } from '../../domain/records';
 import { getLocalDayKeys } from '../../services/storage/keys';
+import { type FailedPartition, listFailedPartitions } from '../partitionSets';
 import type { RootState } from '../store';
 import { selectLiftDays, selectLiftSet } from './liftsSlice';
-
-export interface FailedPartition {
-  utcDay: string;
-  status: 'invalid' | 'unreadable';
-}
 
 /** The lifts of one local day, or a placeholder for a partition that did not load. */
 export interface LiftLogSection {
@@ -35,11 +31,14 @@ export const selectLiftLogSections = createSelector(
       dayKey,
       data: lifts,
     }));
-    const failedSections = Object.entries(partitions).flatMap(([utcDay, { status }]) => {
-      if (status === 'valid') return [];
-      const dayKey = getLocalDayKeys(utcDay).main;
-      return { key: `failed:${utcDay}`, dayKey, data: [], failedPartition: { utcDay, status } };
-    });
+    const failedSections = listFailedPartitions('lifts', { utcDays, partitions }).map(
+      (failedPartition) => ({
+        key: `failed:${failedPartition.utcDay}`,
+        dayKey: failedPartition.dayKey,
+        data: [],
+        failedPartition,
+      }),
+    );
     return [...liftSections, ...failedSections]
       .filter(({ dayKey }) => dayKey > boundaryDayKey)
       .sort((first, second) => Date.parse(second.dayKey) - Date.parse(first.dayKey));

@@ -1,4 +1,4 @@
-import { createSelector, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, current, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import { groupLiftsByDay } from '../../domain/lifts';
 import type { LiftEvent } from '../../domain/records';
@@ -16,7 +16,7 @@ export const liftsSlice = createSlice({
       mergePartitions(current(state), action.payload),
   },
   extraReducers(builder) {
-    builder.addCase(dataLoaded, (_state, action) => action.payload.lifts);
+    builder.addCase(dataLoaded, (_state, action) => freeze(action.payload.lifts));
   },
 });
 

@@ -1,12 +1,11 @@
 import { isDoubleTap } from '../../domain/doubleTap';
 import type { LiftEvent } from '../../domain/records';
 import { getDayKey, toIsoString } from '../../domain/time';
-import { getUtcDay } from '../../services/storage/keys';
-import { listUnreadUtcDays } from '../partitionSets';
 import type { AppThunk, RootState } from '../store';
 import { selectCountdown } from './countdownSelectors';
 import { liftDeleted, liftLogged, selectLastLoggedLift } from './liftEntrySlice';
-import { liftPartitionsChanged, selectHasLift, selectLiftSet } from './liftsSlice';
+import { selectHasLift } from './liftsSlice';
+import { updatePartition } from './partitionThunks';
 import { rescheduleReminders } from './remindersThunks';
 import { selectSettings } from './settingsSlice';
 import { runWrite } from './writeThunks';
@@ -19,9 +18,8 @@ function createLift(state: RootState, id: string, at: number, note: string | nul
 /** Rewrites the partition that holds `lift`. The caller must hold `storageMutex`. */
 const updateLiftPartition =
   (lift: LiftEvent, updateLifts: (lifts: LiftEvent[]) => LiftEvent[]): AppThunk =>
-  async (dispatch, _getState, { storage }) => {
-    const utcDay = getUtcDay(Date.parse(lift.at));
-    dispatch(liftPartitionsChanged(await storage.updatePartition('lifts', utcDay, updateLifts)));
+  async (dispatch) => {
+    await dispatch(updatePartition('lifts', lift, updateLifts));
     void dispatch(rescheduleReminders());
   };
 
@@ -65,24 +63,4 @@ export const deleteLift = (lift: LiftEvent) =>
   runWrite(async (dispatch) => {
     await dispatch(updateLiftPartition(lift, (lifts) => lifts.filter(({ id }) => id !== lift.id)));
     dispatch(liftDeleted(lift.id));
-  });
-
-/** Reads the members of `utcDays` that are not loaded. A failed read is recorded, not thrown. */
-export const loadLiftPartitions =
-  (utcDays: string[]): AppThunk =>
-  (dispatch, getState, { storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      const unreadUtcDays = listUnreadUtcDays(selectLiftSet(getState()), utcDays);
-      if (unreadUtcDays.length === 0) return;
-      dispatch(liftPartitionsChanged(await storage.readPartitions('lifts', unreadUtcDays)));
-    });
-
-/** Rewrites the damaged partition `utcDay` with only its valid lifts. */
-export const removeInvalidLifts = (utcDay: string) =>
-  runWrite(async (dispatch, getState, { storage }) => {
-    const partition = selectLiftSet(getState()).partitions[utcDay];
-    if (partition?.status !== 'invalid') return;
-    dispatch(
-      liftPartitionsChanged(await storage.writePartition('lifts', utcDay, partition.records)),
-    );
   });

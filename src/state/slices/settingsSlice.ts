@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { dataLoaded } from './appSlice';
 import type { Settings } from '../../domain/records';
 import { createDefaultSettings } from '../../domain/settings';
 import type { AlertOptions } from '../../services/reminders/types';
+import { dataLoaded } from './appSlice';
 
 export const settingsSlice = createSlice({
   name: 'settings',

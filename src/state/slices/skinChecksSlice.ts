@@ -1,4 +1,4 @@
-import { createSelector, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, current, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SkinCheck } from '../../domain/records';
 import type { PartitionsByDay, PartitionSet } from '../../services/storage/types';
@@ -16,7 +16,7 @@ export const skinChecksSlice = createSlice({
       mergePartitions(current(state), action.payload),
   },
   extraReducers(builder) {
-    builder.addCase(dataLoaded, (_state, action) => action.payload.skinChecks);
+    builder.addCase(dataLoaded, (_state, action) => freeze(action.payload.skinChecks));
   },
 });
 

@@ -2,24 +2,37 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { SummaryDay } from '../../domain/summary';
 import { getDayKey, listDayKeys } from '../../domain/time';
-import { filterUtcDays, getLocalDayKeys } from '../../services/storage/keys';
+import { type Collection, filterUtcDays, getLocalDayKeys } from '../../services/storage/keys';
 import type { PartitionSet } from '../../services/storage/types';
+import { type FailedPartition, listFailedPartitions } from '../partitionSets';
 import type { RootState } from '../store';
 import { selectLiftCountsByDay, selectLiftSet } from './liftsSlice';
 import { selectSettings } from './settingsSlice';
 import { selectSkinCheckSet, selectSkinCheckTimes } from './skinChecksSlice';
 
-export interface SummaryData {
+interface SummaryData {
   days: SummaryDay[];
-  /** True when a partition in the period is damaged or unreadable. */
-  isIncomplete: boolean;
+  failedPartitions: FailedPartition[];
 }
 
 /** Returns the period's damaged or unreadable partitions, or null while any is still loading. */
-function listFailedUtcDays(set: PartitionSet<unknown>, todayKey: string, dayCount: number) {
+function listPeriodFailures(
+  collection: Collection,
+  set: PartitionSet<unknown>,
+  todayKey: string,
+  dayCount: number,
+): FailedPartition[] | null {
   const utcDays = filterUtcDays(set.utcDays, todayKey, dayCount);
   if (utcDays.some((utcDay) => !set.partitions[utcDay])) return null;
-  return utcDays.filter((utcDay) => set.partitions[utcDay]?.status !== 'valid');
+  return listFailedPartitions(collection, set).filter(({ utcDay }) => utcDays.includes(utcDay));
+}
+
+/** A stored day in the future came from a wrong clock, so the oldest lift's day replaces it. */
+function selectFirstLaunchOn(state: RootState, todayKey: string): string {
+  const oldestUtcDay = selectLiftSet(state).utcDays.at(-1);
+  const oldestLiftDayKey = oldestUtcDay ? getLocalDayKeys(oldestUtcDay).main : todayKey;
+  const candidates = [selectSettings(state).firstLaunchOn, oldestLiftDayKey];
+  return candidates.find((dayKey) => dayKey <= todayKey) ?? todayKey;
 }
 
 /** Selects the `dayCount` days up to `todayKey`, or null while they are loading. */
@@ -29,7 +42,7 @@ export const selectSummaryData = createSelector(
     selectSkinCheckSet,
     selectLiftCountsByDay,
     selectSkinCheckTimes,
-    (state: RootState) => selectSettings(state).firstLaunchOn,
+    selectFirstLaunchOn,
     (_state: RootState, todayKey: string) => todayKey,
     (_state: RootState, _todayKey: string, dayCount: number) => dayCount,
   ],
@@ -42,12 +55,12 @@ export const selectSummaryData = createSelector(
     todayKey,
     dayCount,
   ): SummaryData | null => {
-    const failedLiftDays = listFailedUtcDays(lifts, todayKey, dayCount);
-    const failedCheckDays = listFailedUtcDays(checks, todayKey, dayCount);
-    if (!failedLiftDays || !failedCheckDays) return null;
+    const liftFailures = listPeriodFailures('lifts', lifts, todayKey, dayCount);
+    const checkFailures = listPeriodFailures('skinChecks', checks, todayKey, dayCount);
+    if (!liftFailures || !checkFailures) return null;
 
     const unknownDayKeys = new Set(
-      failedLiftDays.flatMap((utcDay) => Object.values(getLocalDayKeys(utcDay))),
+      liftFailures.flatMap(({ utcDay }) => Object.values(getLocalDayKeys(utcDay))),
     );
     const checkedDayKeys = new Set(checkTimes.map(getDayKey));
     return {
@@ -55,9 +68,9 @@ export const selectSummaryData = createSelector(
         dayKey,
         liftCount: unknownDayKeys.has(dayKey) ? null : (liftCounts.get(dayKey) ?? 0),
         hasSkinCheck: checkedDayKeys.has(dayKey),
-        isBeforeFirstLaunch: dayKey < firstLaunchOn && dayKey !== todayKey,
+        isBeforeFirstLaunch: dayKey < firstLaunchOn,
       })),
-      isIncomplete: failedLiftDays.length + failedCheckDays.length > 0,
+      failedPartitions: [...liftFailures, ...checkFailures],
     };
   },
 );

@@ -17,8 +17,6 @@ export const test = baseTest.extend<{ pageProblems: string[] }>({
       page.on('console', (message) => {
         // React logs the error that the "crash" scenario throws into the error boundary.
         if (message.text().includes('Injected failure in setInAppAlertActive')) return;
-        // The browser requests the tab's icon on its own.
-        if (message.location().url.endsWith('/favicon.ico')) return;
         if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
       });
       page.on('websocket', (socket) => problems.push(`WebSocket: ${socket.url()}`));

@@ -1,5 +1,5 @@
-import type { ScreenStates } from './screenState';
 import { fillField, tapControls } from '../helpers/steps';
+import type { ScreenStates } from './screenState';
 
 const openAreaForm = tapControls('Body Map', 'Right shoulder blade', 'Log new area');
 const openActiveArea = tapControls('Body Map', 'Sacrum', 'Mild');

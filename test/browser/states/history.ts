@@ -1,5 +1,5 @@
-import type { ScreenStates } from './screenState';
 import { delayReads, fillField, tapControls } from '../helpers/steps';
+import type { ScreenStates } from './screenState';
 
 const openSummary = tapControls('History', 'Summary');
 const openBackdatedLift = tapControls('History', 'Add an earlier lift');

@@ -1,5 +1,5 @@
-import type { ScreenStates } from './screenState';
 import { failWrites, tapControls } from '../helpers/steps';
+import type { ScreenStates } from './screenState';
 
 export const LAUNCH_STATES: ScreenStates = {
   welcome: { scenario: 'first-launch', expectedText: 'I understand' },

@@ -1,5 +1,5 @@
-import type { ScreenStates } from './screenState';
 import { failTestReminder, fillField, tapControls } from '../helpers/steps';
+import type { ScreenStates } from './screenState';
 
 const sendTestReminder = tapControls('Settings', 'Send a test reminder');
 

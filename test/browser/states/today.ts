@@ -1,5 +1,5 @@
-import type { ScreenStates } from './screenState';
 import { advanceClock, fillField, tapControls } from '../helpers/steps';
+import type { ScreenStates } from './screenState';
 
 const openLiftNote = tapControls('Lift done', 'Add note');
 const stayUp = tapControls("I'm still up", '1 hour');

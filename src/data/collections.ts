@@ -1,0 +1,1 @@
+export const COLLECTION_LABELS = { lifts: 'Lifts', skinChecks: 'Skin checks' };
