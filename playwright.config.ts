@@ -1,23 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+
+import { getLaunchOptions } from './test/helpers/chromium';
 
 const HOST = '127.0.0.1';
 const PORT = Number(process.env.PREVIEW_PORT ?? 8790);
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-      .find((candidate) => existsSync(candidate));
-  if (!executablePath) {
-    throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is unset`);
-  }
-  return executablePath;
-}
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -39,17 +25,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-gpu',
-        '--disable-quic',
-        '--disable-sync',
-        '--no-first-run',
-      ],
-    },
+    launchOptions: getLaunchOptions(),
   },
   webServer: {
     command: `npm run build:preview && sirv dev/dist --host ${HOST} --port ${PORT} --quiet`,
