@@ -8,6 +8,7 @@ import { selectCountdown } from '../../src/state/slices/countdownSelectors';
 import { selectLiftDays } from '../../src/state/slices/liftsSlice';
 import { createAppStore } from '../../src/state/store';
 import { formatTime, parseTime } from './domainFixtures';
+import { isReadCall, isWriteCall, listKeys, recordStorageCalls } from './storageCalls';
 
 /** Starts each test of the calling file at 10:00 on 8 January 2027, on fake timers. */
 export function installFakeClock() {
@@ -29,34 +30,19 @@ export function createDailyRecords(lastTime, dayCount, createRecord = createLift
   return Array.from({ length: dayCount }, (_, index) => createRecord(lastAt - index * DAY_MS));
 }
 
-function recordKeyAccess(store, { readKeys, writtenKeys }) {
-  const createRecorder = (method, keyLog) => (keys, value) => {
-    keyLog.push(...[keys].flat());
-    return store[method](keys, value);
-  };
-  return {
-    getAllKeys: store.getAllKeys,
-    getItem: createRecorder('getItem', readKeys),
-    multiGet: createRecorder('multiGet', readKeys),
-    setItem: createRecorder('setItem', writtenKeys),
-    multiRemove: createRecorder('multiRemove', writtenKeys),
-  };
-}
-
 /** Creates a store that has not loaded yet, over `entries` or else over `contents`. */
-export function createHarness({ entries: initialEntries = undefined, ...contents } = {}) {
+export function createHarness({ entries: initialEntries, ...contents } = {}) {
   const installedAt = parseTime('2026-01-01T12:00');
   const entries = initialEntries ?? createStoreEntries({ installedAt, ...contents });
-  const accessLog = { readKeys: [], writtenKeys: [] };
+  const storageCalls = [];
   const services = createStandInServices({
     clock: { getNow: () => Date.now() },
-    keyValueStore: recordKeyAccess(createMemoryKeyValueStore(entries), accessLog),
+    keyValueStore: recordStorageCalls(createMemoryKeyValueStore(entries), storageCalls),
   });
   let store = createAppStore(services);
 
   const harness = {
     ...services,
-    ...accessLog,
     entries,
     getStore: () => store,
     getState: () => store.getState(),
@@ -85,10 +71,11 @@ export function createHarness({ entries: initialEntries = undefined, ...contents
       await harness.runAction(enterForeground());
     },
 
-    clearAccessLog() {
-      accessLog.readKeys.length = 0;
-      accessLog.writtenKeys.length = 0;
+    clearStorageCalls() {
+      storageCalls.length = 0;
     },
+    listReadKeys: () => listKeys(storageCalls.filter(isReadCall)),
+    listWrittenKeys: () => listKeys(storageCalls.filter(isWriteCall)),
 
     getCountdown: () => selectCountdown(store.getState(), Date.now()),
     listLifts: () => selectLiftDays(store.getState()).flatMap((day) => day.lifts),

@@ -86,7 +86,7 @@ describe('an older day that does not load', () => {
     it('is one row between the other days, and is not rewritten', async () => {
       await app.restartApp();
       expect(await loadOldestRows()).toEqual([2, 'invalid', 2]);
-      expect(app.writtenKeys).toEqual([]);
+      expect(app.listWrittenKeys()).toEqual([]);
     });
 
     it('keeps its valid lift when repaired', async () => {
@@ -111,7 +111,7 @@ describe('an older day that does not load', () => {
     it('cannot be repaired', async () => {
       await loadOldestRows();
       await app.runAction(repairPartition('lifts', UTC_DAY));
-      expect(app.writtenKeys).toEqual([]);
+      expect(app.listWrittenKeys()).toEqual([]);
     });
   });
 });

@@ -52,7 +52,7 @@ describe('logLift', () => {
     const app = await launchHarness();
     await app.runAction(logLift());
     await app.restartApp();
-    expect(app.writtenKeys).toEqual(['sitwell:lifts:2027-01-08']);
+    expect(app.listWrittenKeys()).toEqual(['sitwell:lifts:2027-01-08']);
     expect(app.listLifts()).toMatchObject([{ dayKey: '2027-01-08' }]);
   });
 
@@ -78,7 +78,7 @@ describe('logLift', () => {
     const app = await launchHarness({ lifts: [createLift(parseTime('09:45'))] });
     app.storageFaults[fault] = /lifts/;
     await expect(app.runAction(logLift())).rejects.toThrow('sitwell:lifts:2027-01-08');
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
     expect(app.listLifts()).toHaveLength(1);
     expect(app.listPendingTimes()[0]).toBe('10:15');
   });
@@ -173,6 +173,6 @@ describe('logBackdatedLift', () => {
     const app = await launchHarness({ lifts: createDailyRecords('09:00', 30) });
     app.entries[OLDER_KEY] = '[{"id"';
     await expect(app.runAction(logBackdatedLift(olderLift))).rejects.toThrow('value is invalid');
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   });
 });

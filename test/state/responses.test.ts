@@ -39,7 +39,7 @@ it.each(['Today', 'BodyMap'])(
     const app = await launchHarness();
     await app.runAction(handleReminderResponse({ type: 'open', destination }));
     expect(app.getState().app.requestedTab).toBe(destination);
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   },
 );
 
@@ -143,7 +143,7 @@ describe('headless launch', () => {
     setTime('10:07');
     void app.dispatch(handleLiftDone()).then(app.terminateApp);
     await advanceTime(5000);
-    expect(app.writtenKeys).toEqual(['sitwell:lifts:2027-01-08']);
+    expect(app.listWrittenKeys()).toEqual(['sitwell:lifts:2027-01-08']);
     expect(app.listPendingTimes()[0]).toBe('10:37');
     expect(app.notificationCenter.listPending()).toHaveLength(48);
   });
@@ -161,7 +161,7 @@ describe('headless launch', () => {
     await app.runAction(handleLiftDone());
     expect(app.listDeliveredKinds()).toEqual(['saveFailure']);
     expect(app.listPendingTimes()).toHaveLength(24);
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   });
 
   it('retries a failed rescheduling before it resolves', async () => {

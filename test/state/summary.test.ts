@@ -68,7 +68,7 @@ describe.each([
     const summary = await loadSummary(app, 90);
     expect(summary.failedPartitions).toMatchObject([{ status: 'invalid' }]);
     expect(listDayKeys(summary, (day) => day.liftCount === null)).toEqual(expectedUnknownDayKeys);
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   });
 
   it('is incomplete until a failed read is retried', async () => {

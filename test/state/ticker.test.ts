@@ -23,9 +23,9 @@ it('aligns ticks with the due time, before and after it', async () => {
 });
 
 it('does not access storage', async () => {
-  app.clearAccessLog();
+  app.clearStorageCalls();
   await advanceTime(5000);
-  expect([...app.readKeys, ...app.writtenKeys]).toEqual([]);
+  expect([...app.listReadKeys(), ...app.listWrittenKeys()]).toEqual([]);
 });
 
 it('runs no timer in the background', () => {

@@ -52,13 +52,13 @@ describe.each(Object.keys(LOAD_FAILURES))('with load status %s', (status) => {
   ])('%s rejects without a write', async (_name, action) => {
     const app = await startFailingLaunch(status);
     await expect(app.runAction(action)).rejects.toThrow(`load status is ${status}`);
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   });
 
   it('correctFutureTimestamps writes nothing', async () => {
     const app = await startFailingLaunch(status);
     await app.runAction(correctFutureTimestamps());
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   });
 
   it('the pending notifications remain', async () => {
@@ -73,6 +73,6 @@ it.each(['unreadable', 'newerVersion'])(
   async (status) => {
     const app = await startFailingLaunch(status);
     await expect(app.runAction(deleteAllData())).rejects.toThrow(`load status is ${status}`);
-    expect(app.writtenKeys).toEqual([]);
+    expect(app.listWrittenKeys()).toEqual([]);
   },
 );

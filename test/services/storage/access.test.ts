@@ -18,7 +18,10 @@ function launchWithHistory(contents = {}) {
 
 /** Returns the first and last UTC day read from `collection`, and the number of reads. */
 function getReadRange(app, collection) {
-  const keys = app.readKeys.filter((key) => key.includes(collection)).sort();
+  const keys = app
+    .listReadKeys()
+    .filter((key) => key.includes(collection))
+    .sort();
   return [keys[0].slice(-10), keys.at(-1).slice(-10), keys.length];
 }
 
@@ -33,7 +36,7 @@ describe.each(['lifts', 'skinChecks'])('%s', (collection) => {
     [90, ['2026-10-10', '2027-01-01', 84]],
   ])('are read only for the missing days of a %d-day summary', async (dayCount, expectedRange) => {
     const app = await launchWithHistory();
-    app.clearAccessLog();
+    app.clearStorageCalls();
     await app.runAction(loadSummaryData('2027-01-08', dayCount));
     expect(getReadRange(app, collection)).toEqual(expectedRange);
   });
@@ -52,29 +55,29 @@ it('reads only the newest partition at launch after a month without lifts', asyn
 
 it('writes nothing at a first launch', async () => {
   const app = await launchHarness({ entries: {} });
-  expect(app.writtenKeys).toEqual([]);
+  expect(app.listWrittenKeys()).toEqual([]);
 });
 
 it('reads nothing on a return to the foreground', async () => {
   const app = await launchWithHistory();
-  app.clearAccessLog();
+  app.clearStorageCalls();
   await app.runAction(enterForeground());
-  expect(app.readKeys).toEqual([]);
+  expect(app.listReadKeys()).toEqual([]);
 });
 
 it('reads and writes one key to log a lift', async () => {
   const app = await launchWithHistory();
-  app.clearAccessLog();
+  app.clearStorageCalls();
   await app.runAction(logLift());
-  expect(app.readKeys).toEqual(['sitwell:lifts:2027-01-08']);
-  expect(app.writtenKeys).toEqual(['sitwell:lifts:2027-01-08']);
+  expect(app.listReadKeys()).toEqual(['sitwell:lifts:2027-01-08']);
+  expect(app.listWrittenKeys()).toEqual(['sitwell:lifts:2027-01-08']);
 });
 
 it('writes one key to change an area', async () => {
   const areas = [createAreaHistory(Date.now(), {}), createAreaHistory(Date.now(), {})];
   const app = await launchHarness({ areas });
   await app.runAction(addAreaNote(areas[0].area.id, 'Smaller'));
-  expect(app.writtenKeys).toEqual([`sitwell:area:${areas[0].area.id}`]);
+  expect(app.listWrittenKeys()).toEqual([`sitwell:area:${areas[0].area.id}`]);
 });
 
 it('ignores keys that it does not recognise', async () => {

@@ -46,14 +46,14 @@ describe.each(Object.keys(SUBJECTS))('%s', (key) => {
     it('is reported without a write', () => {
       const invalidValues = [{ key, subject: SUBJECTS[key] }];
       expect(getLoadState(app)).toMatchObject({ status: 'invalid', invalidValues });
-      expect(app.writtenKeys).toEqual([]);
+      expect(app.listWrittenKeys()).toEqual([]);
     });
 
     it('is the only key that the repair writes', async () => {
       await repairStore(app);
       await app.restartApp();
       expect(getLoadState(app).status).toBe('ready');
-      expect(app.writtenKeys).toEqual([key]);
+      expect(app.listWrittenKeys()).toEqual([key]);
     });
   });
 
@@ -67,7 +67,7 @@ describe.each(Object.keys(SUBJECTS))('%s', (key) => {
 
     it('is reported without a write', () => {
       expect(getLoadState(app)).toEqual({ status: 'unreadable' });
-      expect(app.writtenKeys).toEqual([]);
+      expect(app.listWrittenKeys()).toEqual([]);
     });
 
     it('loads on a retry', async () => {
@@ -139,5 +139,5 @@ it('does not treat a failed key listing as an empty store', async () => {
 it('leaves a store from a newer version untouched, whatever its values', async () => {
   const app = await launchWithValues({ [VERSION_KEY]: '2', [SETTINGS_KEY]: '[]' });
   expect(getLoadState(app)).toEqual({ status: 'newerVersion' });
-  expect(app.writtenKeys).toEqual([]);
+  expect(app.listWrittenKeys()).toEqual([]);
 });
