@@ -12,7 +12,7 @@ function createState() {
     appState: 'background' as 'active' | 'background' | 'terminated',
     permission: 'undetermined',
     promptAnswer: 'granted',
-    isAppSwitchOn: true,
+    areNotificationsEnabled: true,
     channelCountAtPrompt: 0,
     channels: new Map(),
     categories: new Map(),
@@ -36,9 +36,9 @@ function serializeRequest({ identifier, content: { data, ...content } }) {
 }
 
 function getPermissions() {
-  const { permission, isAppSwitchOn } = systemState;
+  const { permission, areNotificationsEnabled } = systemState;
   const granted = permission === 'granted';
-  const androidStatus = granted && isAppSwitchOn ? 'granted' : 'denied';
+  const androidStatus = granted && areNotificationsEnabled ? 'granted' : 'denied';
   return {
     status: IS_ANDROID ? androidStatus : permission,
     granted,

@@ -8,9 +8,11 @@ import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo, Dimensions, Vibration } from 'react-native';
 
+import { expo as appConfig } from '../../app.json';
 import { createNativeServices } from '../../src/services/nativeServices';
 import { describeOnPlatform } from '../helpers/describeOnPlatform';
 import { firePendingRequests, getTrayBodies, systemState } from '../helpers/expoNotificationsMock';
+import { ALERT_OPTIONS, FUTURE_FIRE_AT } from '../helpers/reminderFixtures';
 
 const mockKeepAwakeTags = new Set();
 
@@ -84,10 +86,7 @@ describe('createNativeServices', () => {
 
   it('shows a lift reminder in the foreground before any component mounts', async () => {
     systemState.appState = 'active';
-    await services.reminderScheduler.schedule([new Date('2099-01-01T10:00Z')], {
-      sound: true,
-      vibrate: true,
-    });
+    await services.reminderScheduler.schedule([FUTURE_FIRE_AT], ALERT_OPTIONS);
     await firePendingRequests();
 
     expect(getTrayBodies()).toEqual(['Time for a pressure relief lift']);
@@ -200,7 +199,7 @@ describe('device', () => {
   });
 
   it('returns the version of the app config', () => {
-    expect(services.device.getAppVersion()).toMatch(/^\d+\.\d+\.\d+$/);
+    expect(services.device.getAppVersion()).toBe(appConfig.version);
   });
 
   it('reads the time zone on every call', () => {

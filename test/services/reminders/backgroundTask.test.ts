@@ -9,6 +9,7 @@ import {
   resetSystemState,
   systemState,
 } from '../../helpers/expoNotificationsMock';
+import { ALERT_OPTIONS, FUTURE_FIRE_AT } from '../../helpers/reminderFixtures';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../helpers/expoNotificationsMock').loadLibrary('expo-notifications'),
@@ -17,12 +18,10 @@ jest.mock('expo-task-manager', () =>
   jest.requireActual('../../helpers/expoNotificationsMock').loadLibrary('expo-task-manager'),
 );
 
-const OPTIONS = { sound: true, vibrate: true };
-
 const scheduler = createReminderScheduler({ getNow: () => Date.now() });
 
 async function answerReminderWhileTerminated() {
-  const [notificationId] = await scheduler.schedule([new Date('2099-01-01T10:00Z')], OPTIONS);
+  const [notificationId] = await scheduler.schedule([FUTURE_FIRE_AT], ALERT_OPTIONS);
   systemState.appState = 'terminated';
   await firePendingRequests();
   await pressNotificationAction('Lift done');
@@ -67,7 +66,7 @@ describeOnPlatform('android', () => {
   });
 
   it('replaces the answered reminder with a save failure that handleResponse presents', async () => {
-    registerBackgroundResponseTask(() => scheduler.presentSaveFailure(OPTIONS));
+    registerBackgroundResponseTask(() => scheduler.presentSaveFailure(ALERT_OPTIONS));
     await answerReminderWhileTerminated();
 
     expect(getTrayBodies()).toEqual(["Couldn't save, try again"]);

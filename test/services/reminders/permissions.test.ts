@@ -1,12 +1,11 @@
 import { getDeliveryStatus, requestPermission } from '../../../src/services/reminders/permissions';
 import { describeOnPlatform } from '../../helpers/describeOnPlatform';
 import { blockChannel, resetSystemState, systemState } from '../../helpers/expoNotificationsMock';
+import { ALERT_OPTIONS } from '../../helpers/reminderFixtures';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../helpers/expoNotificationsMock').loadLibrary('expo-notifications'),
 );
-
-const OPTIONS = { sound: true, vibrate: true };
 
 beforeEach(resetSystemState);
 
@@ -19,25 +18,25 @@ it.each(['granted', 'denied'])('returns the prompt answer "%s"', async (promptAn
 it('reports available when permission is granted and no channel exists yet', async () => {
   systemState.permission = 'granted';
 
-  expect(await getDeliveryStatus(OPTIONS)).toBe('available');
+  expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('available');
 });
 
 it('reports permissionDenied after permission is withdrawn', async () => {
   await requestPermission();
   systemState.permission = 'denied';
 
-  expect(await getDeliveryStatus(OPTIONS)).toBe('permissionDenied');
+  expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('permissionDenied');
 });
 
 describeOnPlatform('ios', () => {
   it('reports permissionUndetermined before the prompt', async () => {
-    expect(await getDeliveryStatus(OPTIONS)).toBe('permissionUndetermined');
+    expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('permissionUndetermined');
   });
 });
 
 describeOnPlatform('android', () => {
   it('reports permissionDenied before the prompt', async () => {
-    expect(await getDeliveryStatus(OPTIONS)).toBe('permissionDenied');
+    expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('permissionDenied');
   });
 
   it('creates the four channels before the prompt', async () => {
@@ -48,22 +47,22 @@ describeOnPlatform('android', () => {
 
   it('reports permissionDenied when the app-level switch is off despite the permission', async () => {
     await requestPermission();
-    systemState.isAppSwitchOn = false;
+    systemState.areNotificationsEnabled = false;
 
-    expect(await getDeliveryStatus(OPTIONS)).toBe('permissionDenied');
+    expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('permissionDenied');
   });
 
   it('reports channelBlocked when the channel for the options is blocked', async () => {
     await requestPermission();
     blockChannel('Reminders with sound and vibration');
 
-    expect(await getDeliveryStatus(OPTIONS)).toBe('channelBlocked');
+    expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('channelBlocked');
   });
 
   it('reports available when another channel is blocked', async () => {
     await requestPermission();
     blockChannel('Silent reminders');
 
-    expect(await getDeliveryStatus(OPTIONS)).toBe('available');
+    expect(await getDeliveryStatus(ALERT_OPTIONS)).toBe('available');
   });
 });

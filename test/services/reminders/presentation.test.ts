@@ -7,28 +7,28 @@ import {
   resetSystemState,
   systemState,
 } from '../../helpers/expoNotificationsMock';
+import { ALERT_OPTIONS, FUTURE_FIRE_AT } from '../../helpers/reminderFixtures';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../helpers/expoNotificationsMock').loadLibrary('expo-notifications'),
 );
 
-const OPTIONS = { sound: true, vibrate: true };
-const FIRE_AT = new Date('2099-01-01T10:00Z');
+const IMPORTANCE_HIGH = 6;
 
 const scheduler = createReminderScheduler({ getNow: () => Date.now() });
 
 const SCHEDULE_BY_NAME = {
-  'lift reminder': (options) => scheduler.schedule([FIRE_AT], options),
+  'lift reminder': (options) => scheduler.schedule([FUTURE_FIRE_AT], options),
   'immediate lift reminder': (options) => scheduler.presentLiftReminder(options),
   'follow-up': (options) =>
-    scheduler.scheduleFollowUps([FIRE_AT, new Date('2099-01-01T12:00Z')], options),
-  'final follow-up': (options) => scheduler.scheduleFollowUps([FIRE_AT], options),
+    scheduler.scheduleFollowUps([FUTURE_FIRE_AT, new Date('2099-01-01T12:00Z')], options),
+  'final follow-up': (options) => scheduler.scheduleFollowUps([FUTURE_FIRE_AT], options),
   'save failure': (options) => scheduler.presentSaveFailure(options),
   'skin-check reminder': (options) => scheduler.replaceSkinCheckReminders(['08:00'], options),
-  'test reminder': (options) => scheduler.scheduleTestReminder(FIRE_AT, options),
+  'test reminder': (options) => scheduler.scheduleTestReminder(FUTURE_FIRE_AT, options),
 };
 
-async function deliverNotification(name, options = OPTIONS) {
+async function deliverNotification(name, options = ALERT_OPTIONS) {
   await SCHEDULE_BY_NAME[name](options);
   await firePendingRequests();
   return getTray()[0];
@@ -67,7 +67,7 @@ describe.each([
 
 it('says that reminders have stopped in the last follow-up only', async () => {
   const fireTimes = ['10', '12', '14'].map((hour) => new Date(`2099-01-01T${hour}:00Z`));
-  await scheduler.scheduleFollowUps(fireTimes, OPTIONS);
+  await scheduler.scheduleFollowUps(fireTimes, ALERT_OPTIONS);
   await firePendingRequests();
 
   expect(getTrayBodies().map((body) => body.includes('stopped'))).toEqual([false, false, true]);
@@ -136,7 +136,7 @@ describeOnPlatform('android', () => {
   it('uses a channel of high importance', async () => {
     const { request } = await deliverNotification('lift reminder');
 
-    expect(systemState.channels.get(request.trigger.channelId).importance).toBe(6);
+    expect(systemState.channels.get(request.trigger.channelId).importance).toBe(IMPORTANCE_HIGH);
   });
 
   it('handles "Lift done" without opening the app', async () => {

@@ -7,18 +7,16 @@ import {
   resetSystemState,
   systemState,
 } from '../../helpers/expoNotificationsMock';
+import { ALERT_OPTIONS, FUTURE_FIRE_AT, UUID_PATTERN } from '../../helpers/reminderFixtures';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../helpers/expoNotificationsMock').loadLibrary('expo-notifications'),
 );
 
-const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
-const OPTIONS = { sound: true, vibrate: true };
-
 const scheduler = createReminderScheduler({ getNow: () => Date.now() });
 
 async function deliverLiftReminder() {
-  const [notificationId] = await scheduler.schedule([new Date('2099-01-01T10:00Z')], OPTIONS);
+  const [notificationId] = await scheduler.schedule([FUTURE_FIRE_AT], ALERT_OPTIONS);
   await firePendingRequests();
   return notificationId;
 }
@@ -49,7 +47,7 @@ it('opens Today for a press on the body of a lift reminder', async () => {
 
 it('opens BodyMap for a press on a skin-check reminder', async () => {
   const responses = collectResponses();
-  await scheduler.replaceSkinCheckReminders(['08:00'], OPTIONS);
+  await scheduler.replaceSkinCheckReminders(['08:00'], ALERT_OPTIONS);
   await firePendingRequests();
   await pressNotificationBody();
 
@@ -84,9 +82,9 @@ it('does not call an unsubscribed listener', async () => {
 
 it('reports a new uuid for each retry of a failed save', async () => {
   const responses = collectResponses();
-  await scheduler.presentSaveFailure(OPTIONS);
+  await scheduler.presentSaveFailure(ALERT_OPTIONS);
   await pressNotificationAction('Lift done');
-  await scheduler.presentSaveFailure(OPTIONS);
+  await scheduler.presentSaveFailure(ALERT_OPTIONS);
   await pressNotificationAction('Lift done');
 
   const distinctIds = new Set(responses.map(({ notificationId }) => notificationId));
@@ -98,7 +96,7 @@ it('reports a new uuid for each retry of a failed save', async () => {
 
 it('dismisses a save failure after a press on its action', async () => {
   collectResponses();
-  await scheduler.presentSaveFailure(OPTIONS);
+  await scheduler.presentSaveFailure(ALERT_OPTIONS);
   await pressNotificationAction('Lift done');
 
   expect(getTrayBodies()).toEqual([]);

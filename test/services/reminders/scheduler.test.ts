@@ -7,13 +7,11 @@ import {
   nativeModules,
   resetSystemState,
 } from '../../helpers/expoNotificationsMock';
+import { ALERT_OPTIONS, UUID_PATTERN } from '../../helpers/reminderFixtures';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../helpers/expoNotificationsMock').loadLibrary('expo-notifications'),
 );
-
-const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
-const OPTIONS = { sound: true, vibrate: true };
 
 const scheduler = createReminderScheduler({ getNow: () => Date.now() });
 
@@ -30,10 +28,10 @@ function getPendingBodies() {
 }
 
 async function scheduleEveryKind() {
-  await scheduler.schedule([createTime('10:30')], OPTIONS);
-  await scheduler.scheduleFollowUps(['12:30', '14:30'].map(createTime), OPTIONS);
-  await scheduler.scheduleTestReminder(createTime('10:00:05'), OPTIONS);
-  await scheduler.replaceSkinCheckReminders(['08:00'], OPTIONS);
+  await scheduler.schedule([createTime('10:30')], ALERT_OPTIONS);
+  await scheduler.scheduleFollowUps(['12:30', '14:30'].map(createTime), ALERT_OPTIONS);
+  await scheduler.scheduleTestReminder(createTime('10:00:05'), ALERT_OPTIONS);
+  await scheduler.replaceSkinCheckReminders(['08:00'], ALERT_OPTIONS);
 }
 
 beforeEach(() => {
@@ -45,14 +43,14 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('schedule', () => {
   it('returns one uuid per time', async () => {
-    expect(await scheduler.schedule(['10:30', '11:00'].map(createTime), OPTIONS)).toEqual([
+    expect(await scheduler.schedule(['10:30', '11:00'].map(createTime), ALERT_OPTIONS)).toEqual([
       expect.stringMatching(UUID_PATTERN),
       expect.stringMatching(UUID_PATTERN),
     ]);
   });
 
   it('sets a date trigger at each time', async () => {
-    await scheduler.schedule(['10:30', '11:00'].map(createTime), OPTIONS);
+    await scheduler.schedule(['10:30', '11:00'].map(createTime), ALERT_OPTIONS);
 
     expect(getPendingRequests()).toMatchObject([
       { trigger: { type: 'date', timestamp: Date.parse('2027-03-01T10:30Z') } },
@@ -63,7 +61,7 @@ describe('schedule', () => {
   it('skips times less than 2000 ms ahead', async () => {
     await scheduler.schedule(
       ['09:59', '10:00:00.900', '10:00:01.999', '10:00:02'].map(createTime),
-      OPTIONS,
+      ALERT_OPTIONS,
     );
 
     expect(await getScheduledTimes()).toEqual([createTime('10:00:02')]);
@@ -77,9 +75,9 @@ describe('schedule', () => {
         jest.spyOn(Date, 'now').mockReturnValue(createTime('10:00:10').getTime());
       });
 
-    expect(await scheduler.schedule(['10:00:05', '10:30'].map(createTime), OPTIONS)).toHaveLength(
-      1,
-    );
+    expect(
+      await scheduler.schedule(['10:00:05', '10:30'].map(createTime), ALERT_OPTIONS),
+    ).toHaveLength(1);
   });
 
   it('schedules the remaining times before it rejects for a failed one', async () => {
@@ -92,9 +90,9 @@ describe('schedule', () => {
         return scheduleNotificationAsync(...parameters);
       });
 
-    await expect(scheduler.schedule(['10:30', '11:00'].map(createTime), OPTIONS)).rejects.toThrow(
-      'Failed to schedule',
-    );
+    await expect(
+      scheduler.schedule(['10:30', '11:00'].map(createTime), ALERT_OPTIONS),
+    ).rejects.toThrow('Failed to schedule');
     expect(await getScheduledTimes()).toEqual([createTime('11:00')]);
   });
 
@@ -103,7 +101,7 @@ describe('schedule', () => {
       .spyOn(nativeModules.ExpoNotificationCategoriesModule, 'setNotificationCategoryAsync')
       .mockRejectedValueOnce(new Error('Failed to set category'));
 
-    await expect(scheduler.schedule([createTime('10:30')], OPTIONS)).rejects.toThrow(
+    await expect(scheduler.schedule([createTime('10:30')], ALERT_OPTIONS)).rejects.toThrow(
       'Failed to set category',
     );
     expect(await getScheduledTimes()).toEqual([createTime('10:30')]);
@@ -112,7 +110,10 @@ describe('schedule', () => {
 
 describe('getScheduled', () => {
   it('returns the ids and times in ascending order', async () => {
-    const ids = await scheduler.schedule(['11:00', '10:30', '11:30'].map(createTime), OPTIONS);
+    const ids = await scheduler.schedule(
+      ['11:00', '10:30', '11:30'].map(createTime),
+      ALERT_OPTIONS,
+    );
 
     expect(await scheduler.getScheduled()).toEqual([
       { notificationId: ids[1], fireAt: createTime('10:30') },
@@ -137,14 +138,14 @@ describe('cancelAll', () => {
   });
 
   it('cancels reminders from an earlier launch', async () => {
-    await scheduler.schedule([createTime('10:30')], OPTIONS);
+    await scheduler.schedule([createTime('10:30')], ALERT_OPTIONS);
     await createReminderScheduler({ getNow: () => Date.now() }).cancelAll();
 
     expect(getPendingRequests()).toEqual([]);
   });
 
   it('cancels the remaining reminders before it rejects for a failed one', async () => {
-    await scheduler.schedule(['10:30', '11:00', '11:30'].map(createTime), OPTIONS);
+    await scheduler.schedule(['10:30', '11:00', '11:30'].map(createTime), ALERT_OPTIONS);
     jest
       .spyOn(nativeModules.ExpoNotificationScheduler, 'cancelScheduledNotificationAsync')
       .mockRejectedValueOnce(new Error('Failed to cancel'));
@@ -157,7 +158,7 @@ describe('cancelAll', () => {
 describe('replaceSkinCheckReminders', () => {
   it('sets a daily trigger at each local time', async () => {
     setTimeZone('Asia/Kolkata');
-    await scheduler.replaceSkinCheckReminders(['08:05', '21:30'], OPTIONS);
+    await scheduler.replaceSkinCheckReminders(['08:05', '21:30'], ALERT_OPTIONS);
 
     expect(getPendingRequests()).toMatchObject([
       { trigger: { type: 'daily', hour: 8, minute: 5 } },
@@ -166,16 +167,16 @@ describe('replaceSkinCheckReminders', () => {
   });
 
   it('leaves one reminder for each current time', async () => {
-    await scheduler.replaceSkinCheckReminders(['08:00', '21:00'], OPTIONS);
-    await scheduler.replaceSkinCheckReminders(['08:00', '20:00'], OPTIONS);
+    await scheduler.replaceSkinCheckReminders(['08:00', '21:00'], ALERT_OPTIONS);
+    await scheduler.replaceSkinCheckReminders(['08:00', '20:00'], ALERT_OPTIONS);
 
     expect(getPendingRequests().map(({ trigger }) => trigger.hour)).toEqual([8, 20]);
   });
 
   it('cancels only skin-check reminders when timesOfDay is empty', async () => {
-    await scheduler.schedule([createTime('10:30')], OPTIONS);
-    await scheduler.replaceSkinCheckReminders(['08:00'], OPTIONS);
-    await scheduler.replaceSkinCheckReminders([], OPTIONS);
+    await scheduler.schedule([createTime('10:30')], ALERT_OPTIONS);
+    await scheduler.replaceSkinCheckReminders(['08:00'], ALERT_OPTIONS);
+    await scheduler.replaceSkinCheckReminders([], ALERT_OPTIONS);
 
     expect(getPendingBodies()).toEqual(['Time for a pressure relief lift']);
   });
@@ -183,8 +184,8 @@ describe('replaceSkinCheckReminders', () => {
 
 describe('scheduleTestReminder', () => {
   it('replaces a pending test reminder', async () => {
-    await scheduler.scheduleTestReminder(createTime('10:00:05'), OPTIONS);
-    await scheduler.scheduleTestReminder(createTime('10:00:08'), OPTIONS);
+    await scheduler.scheduleTestReminder(createTime('10:00:05'), ALERT_OPTIONS);
+    await scheduler.scheduleTestReminder(createTime('10:00:08'), ALERT_OPTIONS);
 
     expect(getPendingRequests()).toMatchObject([
       { trigger: { timestamp: Date.parse('2027-03-01T10:00:08Z') } },
@@ -192,7 +193,7 @@ describe('scheduleTestReminder', () => {
   });
 
   it('postpones a past time to 2000 ms ahead', async () => {
-    await scheduler.scheduleTestReminder(createTime('09:59:59'), OPTIONS);
+    await scheduler.scheduleTestReminder(createTime('09:59:59'), ALERT_OPTIONS);
 
     expect(getPendingRequests()).toMatchObject([
       { trigger: { timestamp: Date.parse('2027-03-01T10:00:02Z') } },
@@ -204,8 +205,8 @@ describe('dismissDelivered', () => {
   it('dismisses lift reminders and follow-ups only', async () => {
     await scheduleEveryKind();
     await firePendingRequests();
-    await scheduler.presentLiftReminder(OPTIONS);
-    await scheduler.presentSaveFailure(OPTIONS);
+    await scheduler.presentLiftReminder(ALERT_OPTIONS);
+    await scheduler.presentSaveFailure(ALERT_OPTIONS);
     await scheduler.dismissDelivered();
 
     expect(getTrayBodies()).toEqual([
