@@ -1,6 +1,6 @@
 import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
-/** Android 13 and later grant the first at install. Android 12 (API 31 and 32) needs the second. */
+/** API 33 and later grant USE_EXACT_ALARM at install. API 31 and 32 need SCHEDULE_EXACT_ALARM. */
 const EXACT_ALARM_PERMISSIONS = [
   { $: { 'android:name': 'android.permission.USE_EXACT_ALARM' } },
   {

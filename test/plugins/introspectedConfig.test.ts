@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import packageJson from '../../package.json';
+import { runExpoCli } from '../helpers/runExpoCli';
 
 let config;
 let android;
@@ -18,16 +18,8 @@ function getApplication() {
 }
 
 beforeAll(() => {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
-      cwd: path.resolve(__dirname, '../..'),
-      encoding: 'utf8',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
-  config = JSON.parse(output);
+  const projectRoot = path.resolve(__dirname, '../..');
+  config = JSON.parse(runExpoCli(projectRoot, ['config', '--type', 'introspect', '--json']));
   ({ android, ios } = config._internal.modResults);
 });
 

@@ -1,5 +1,4 @@
 // Covers what introspection omits: mods that write files, and a run on an existing native project.
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -7,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { CHIME_SOUND, SILENT_SOUND } from '../../src/services/reminders/sounds';
 import { describeOnPlatform } from '../helpers/describeOnPlatform';
+import { runExpoCli } from '../helpers/runExpoCli';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
@@ -14,24 +14,15 @@ let outputDirectory;
 
 function runPrebuild() {
   const templatePath = path.join(PROJECT_ROOT, 'node_modules/expo/template.tgz');
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'prebuild',
-      '--platform',
-      Platform.OS,
-      '--no-install',
-      '--no-clean',
-      '--template',
-      templatePath,
-    ],
-    {
-      cwd: outputDirectory,
-      stdio: 'pipe',
-      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  runExpoCli(outputDirectory, [
+    'prebuild',
+    '--platform',
+    Platform.OS,
+    '--no-install',
+    '--no-clean',
+    '--template',
+    templatePath,
+  ]);
 }
 
 function findLines(filePath, searchText) {
