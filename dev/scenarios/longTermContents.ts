@@ -1,7 +1,12 @@
-import { getResolveChange } from '../../src/domain/areaChanges';
 import { POINT_IDS, SEVERITIES } from '../../src/domain/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { createAreaHistory, createLift, createSkinCheck, type StoreContents } from './records';
+import {
+  createAreaHistory,
+  createLift,
+  createResolveChange,
+  createSkinCheck,
+  type StoreContents,
+} from './records';
 
 const LIFTS_PER_DAY = 90;
 const SKIN_CHECKS_PER_DAY = 2;
@@ -31,8 +36,7 @@ export function createLongTermContents(now: number, dayCount: number) {
       at: createdAt + noteIndex * 12 * HOUR_MS,
       text: NOTE_TEXT,
     }));
-    const resolution =
-      index < ACTIVE_AREA_COUNT ? [] : [{ at: resolvedAt, ...getResolveChange(resolvedAt) }];
+    const resolution = index < ACTIVE_AREA_COUNT ? [] : [createResolveChange(resolvedAt)];
     return createAreaHistory(createdAt, fields, [...notes, ...resolution]);
   });
   return {

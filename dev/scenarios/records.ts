@@ -2,9 +2,16 @@ import {
   applyAreaChange,
   type AreaChange,
   createAreaRecord,
+  getResolveChange,
   type NewArea,
 } from '../../src/domain/areaChanges';
-import type { AreaRecord, LiftEvent, Settings, SkinCheck } from '../../src/domain/records';
+import type {
+  AreaRecord,
+  LiftEvent,
+  Settings,
+  Severity,
+  SkinCheck,
+} from '../../src/domain/records';
 import { applySettingsChanges, createDefaultSettings } from '../../src/domain/settings';
 import { getDayKey, toIsoString } from '../../src/domain/time';
 import {
@@ -25,14 +32,24 @@ export function createSkinCheck(at: number): SkinCheck {
 }
 
 export function createLift(at: number, note: string | null = null): LiftEvent {
-  return { ...createSkinCheck(at), note, wasOverdue: false };
+  return { id: createId(), at: toIsoString(at), dayKey: getDayKey(at), note, wasOverdue: false };
+}
+
+type TimedAreaChange = AreaChange & { at: number };
+
+export function createSeverityChange(at: number, from: Severity, to: Severity): TimedAreaChange {
+  return { at, fields: { severity: to }, severityChange: { from, to } };
+}
+
+export function createResolveChange(at: number): TimedAreaChange {
+  return { at, ...getResolveChange(at) };
 }
 
 /** Creates an area at `createdAt`, then applies each of `changes` at its time. */
 export function createAreaHistory(
   createdAt: number,
   fields: Partial<NewArea>,
-  changes: (AreaChange & { at: number })[] = [],
+  changes: TimedAreaChange[] = [],
 ): AreaRecord {
   const newArea: NewArea = {
     pointId: 'sacrum',

@@ -35,7 +35,8 @@ function createTypicalEntries(now: number, settings?: Partial<Settings>): StoreE
   return createStoreEntries({ ...createTypicalContents(now), settings });
 }
 
-function createSevereEntries(now: number): StoreEntries {
+/** Typical use without the lifts of the last 20 minutes, and with a severe area. */
+function createOverdueEntries(now: number): StoreEntries {
   const contents = createTypicalContents(now - 20 * MINUTE_MS);
   contents.areas.push(
     createAreaHistory(now - 8 * DAY_MS, { pointId: 'heel-left', severity: 'severe' }),
@@ -74,13 +75,13 @@ function createManyNotesEntries(now: number): StoreEntries {
   return createStoreEntries({ installedAt, areas: [createAreaHistory(installedAt, {}, notes)] });
 }
 
-function getDamagedLiftKey(now: number): string {
+function getInvalidLiftKey(now: number): string {
   return getLiftKey(now - 12 * DAY_MS);
 }
 
-function createDamagedHistoryEntries(now: number): StoreEntries {
+function createInvalidHistoryEntries(now: number): StoreEntries {
   const contents = { installedAt: now - 20 * DAY_MS, lifts: [createLift(now - 15 * DAY_MS)] };
-  return { ...createStoreEntries(contents), [getDamagedLiftKey(now)]: TRUNCATED_ARRAY };
+  return { ...createStoreEntries(contents), [getInvalidLiftKey(now)]: TRUNCATED_ARRAY };
 }
 
 function createServiceScenario(configureServices: Scenario['configureServices']): Scenario {
@@ -97,7 +98,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'first-launch': { createEntries: () => ({}) },
   empty: { createEntries: (now) => createStoreEntries({ installedAt: now }) },
   typical: { createEntries: createTypicalEntries },
-  overdue: { timeOfDay: '15:52', createEntries: createSevereEntries },
+  overdue: { timeOfDay: '15:52', createEntries: createOverdueEntries },
   'late-evening': {
     timeOfDay: '21:35',
     createEntries: (now) => createTypicalEntries(now, { intervalMin: 45 }),
@@ -142,14 +143,15 @@ export const SCENARIOS: Record<string, Scenario> = {
       [getAreaKey('damaged')]: '{"area":{"id":"damaged","pointId":"heel-left","sev',
     }),
   },
-  'damaged-history': { createEntries: createDamagedHistoryEntries },
+  'damaged-history': { createEntries: createInvalidHistoryEntries },
   'unreadable-history': {
-    createEntries: createDamagedHistoryEntries,
+    createEntries: createInvalidHistoryEntries,
     configureServices({ clock, storageFaults }) {
-      storageFaults.failingReadKeys = new RegExp(getDamagedLiftKey(clock.getNow()));
+      storageFaults.failingReadKeys = new RegExp(getInvalidLiftKey(clock.getNow()));
     },
   },
   'newer-version': { createEntries: () => ({ [VERSION_KEY]: String(STORAGE_VERSION + 1) }) },
+  // Only the first call throws, so that "Try again" recovers.
   crash: createServiceScenario(({ reminderScheduler }) => {
     const { setInAppAlertActive } = reminderScheduler;
     reminderScheduler.setInAppAlertActive = () => {

@@ -1,9 +1,15 @@
 import { subDays } from 'date-fns/subDays';
 
-import { getResolveChange } from '../../src/domain/areaChanges';
-import type { AreaRecord, LiftEvent, Severity } from '../../src/domain/records';
+import type { AreaRecord, LiftEvent } from '../../src/domain/records';
 import { MINUTE_MS, setTimeOfDay } from '../../src/domain/time';
-import { createAreaHistory, createLift, createSkinCheck, type StoreContents } from './records';
+import {
+  createAreaHistory,
+  createLift,
+  createResolveChange,
+  createSeverityChange,
+  createSkinCheck,
+  type StoreContents,
+} from './records';
 
 /** Yesterday first. */
 const DAILY_LIFT_COUNTS = [
@@ -31,14 +37,6 @@ function createLifts(now: number): LiftEvent[] {
     ),
   );
   return [...earlierLifts, ...todayLifts].filter((lift) => Date.parse(lift.at) <= now);
-}
-
-function createSeverityChange(at: number, from: Severity, to: Severity) {
-  return { at, fields: { severity: to }, severityChange: { from, to } };
-}
-
-function createResolveChange(at: number) {
-  return { at, ...getResolveChange(at) };
 }
 
 function createAreas(now: number): AreaRecord[] {
