@@ -9,7 +9,7 @@ import {
   deleteDataFormSchema,
   liftNoteFormSchema,
 } from '../../src/domain/forms';
-import { createSkinArea, parseTime, TODAY_KEY } from '../helpers/domainFixtures';
+import { createSkinArea, getInstant, TODAY_KEY } from '../helpers/domainFixtures';
 
 /** Returns the error message of each invalid field. */
 function getErrors(schema, values) {
@@ -89,7 +89,7 @@ describe('area correction form', () => {
 });
 
 describe('backdated lift form', () => {
-  const schema = createBackdatedLiftFormSchema(() => parseTime('10:00'));
+  const schema = createBackdatedLiftFormSchema(() => getInstant('10:00'));
 
   it('combines the local day and time', () => {
     setTimeZone('Asia/Kolkata');

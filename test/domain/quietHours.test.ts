@@ -6,7 +6,7 @@ import {
   isQuietTime,
   isQuietTimeOfDay,
 } from '../../src/domain/quietHours';
-import { createPeriod, createSettings, parseTime } from '../helpers/domainFixtures';
+import { createPeriod, createSettings, getInstant } from '../helpers/domainFixtures';
 
 describe('quiet hours', () => {
   it.each([
@@ -26,11 +26,11 @@ describe('quiet hours', () => {
   ])('from %s to %s include %s: %s', (quietStart, quietEnd, timeOfDay, expected) => {
     const settings = createSettings({ quietStart, quietEnd });
     expect(isQuietTimeOfDay(settings, timeOfDay)).toBe(expected);
-    expect(isQuietTime(settings, parseTime(timeOfDay))).toBe(expected);
+    expect(isQuietTime(settings, getInstant(timeOfDay))).toBe(expected);
   });
 
   it('include no time when quietEnabled is false', () => {
-    expect(isQuietTime(createSettings({ quietEnabled: false }), parseTime('23:00'))).toBe(false);
+    expect(isQuietTime(createSettings({ quietEnabled: false }), getInstant('23:00'))).toBe(false);
   });
 });
 
@@ -46,9 +46,9 @@ describe('getUpcomingQuietWindow across a transition', () => {
   ])('in %s, %s to %s lasts from %s to %s', (timeZone, quietStart, quietEnd, start, end) => {
     setTimeZone(timeZone);
     const settings = createSettings({ quietStart, quietEnd });
-    expect(getUpcomingQuietWindow(settings, parseTime(start) - 1)).toEqual({
-      startAt: parseTime(start),
-      endAt: parseTime(end),
+    expect(getUpcomingQuietWindow(settings, getInstant(start) - 1)).toEqual({
+      startAt: getInstant(start),
+      endAt: getInstant(end),
     });
   });
 });
@@ -63,12 +63,12 @@ describe('quiet-hours override', () => {
     ['06:59', true],
     ['07:00', false],
   ])('is offered at %s: %s', (now, expected) => {
-    expect(canOverrideQuietHours(createSettings(), parseTime(now))).toBe(expected);
+    expect(canOverrideQuietHours(createSettings(), getInstant(now))).toBe(expected);
   });
 
   it('is not offered when quiet hours are off', () => {
     const settings = createSettings({ quietEnabled: false });
-    expect(canOverrideQuietHours(settings, parseTime('23:00'))).toBe(false);
+    expect(canOverrideQuietHours(settings, getInstant('23:00'))).toBe(false);
   });
 
   it.each([
@@ -76,7 +76,7 @@ describe('quiet-hours override', () => {
     ['23:10', 120, '2027-01-09T01:10'],
     ['05:00', 240, '07:00'],
   ])('chosen at %s for %d minutes ends at %s', (now, durationMin, expectedEnd) => {
-    const override = createQuietHoursOverride(createSettings(), durationMin, parseTime(now));
+    const override = createQuietHoursOverride(createSettings(), durationMin, getInstant(now));
     expect(override).toEqual(createPeriod(now, expectedEnd));
   });
 
@@ -86,12 +86,12 @@ describe('quiet-hours override', () => {
     ['2027-01-08T23:30', true],
     ['2027-01-09T22:30', true],
   ])('shortens only its own night, so isQuietTime at %s is %s', (time, expected) => {
-    expect(isQuietTime(createSettings({ quietHoursOverride }), parseTime(time))).toBe(expected);
+    expect(isQuietTime(createSettings({ quietHoursOverride }), getInstant(time))).toBe(expected);
   });
 
   it('is in effect until its end', () => {
     const settings = createSettings({ quietHoursOverride });
-    expect(getQuietHoursOverrideUntil(settings, parseTime('23:29'))).toBe(parseTime('23:30'));
-    expect(getQuietHoursOverrideUntil(settings, parseTime('23:30'))).toBeNull();
+    expect(getQuietHoursOverrideUntil(settings, getInstant('23:29'))).toBe(getInstant('23:30'));
+    expect(getQuietHoursOverrideUntil(settings, getInstant('23:30'))).toBeNull();
   });
 });

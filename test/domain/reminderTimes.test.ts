@@ -9,7 +9,7 @@ import {
   createPeriod,
   createSettings,
   formatTime,
-  parseTime,
+  getInstant,
 } from '../helpers/domainFixtures';
 
 function listFirstTimes(fields, count = 3) {
@@ -51,7 +51,7 @@ describe('getReminderTimes', () => {
       createCycleInput({ now: '11:30', lastLift: '2027-01-07T21:00' }),
     );
     expect(times).toHaveLength(24);
-    expect([times[0], times[23]]).toEqual([parseTime('12:00'), parseTime('2027-01-09T09:00')]);
+    expect([times[0], times[23]]).toEqual([getInstant('12:00'), getInstant('2027-01-09T09:00')]);
   });
 
   it('keeps the phase of a lift that is months overdue with quiet hours off', () => {
@@ -81,7 +81,7 @@ describe('getReminderTimes', () => {
   it('starts at 05:30Z after the Berlin night that loses an hour', () => {
     setTimeZone('Europe/Berlin');
     const input = createCycleInput({ now: '2027-03-27T21:50', lastLift: '2027-03-27T21:50' });
-    expect(getReminderTimes(input)[0]).toBe(parseTime('2027-03-28T05:30Z'));
+    expect(getReminderTimes(input)[0]).toBe(getInstant('2027-03-28T05:30Z'));
   });
 
   it('restarts at the transition when quietEnd is skipped', () => {
@@ -95,13 +95,13 @@ describe('getNextReminderAt', () => {
   it('finds the only reminder, which a 25-hour day makes room for', () => {
     const fields = { now: '2027-10-21T12:00', quietStart: '02:30', quietEnd: '00:30' };
     const input = createCycleInput({ ...fields, intervalMin: 120 });
-    expect(getNextReminderAt(input)).toBe(parseTime('2027-10-31T01:30Z'));
+    expect(getNextReminderAt(input)).toBe(getInstant('2027-10-31T01:30Z'));
   });
 });
 
 describe('getFollowUpTimes', () => {
   it('follows the last reminder every 2 hours, outside quiet hours', () => {
-    const times = getFollowUpTimes(createSettings(), [parseTime('15:30'), parseTime('16:00')]);
+    const times = getFollowUpTimes(createSettings(), [getInstant('15:30'), getInstant('16:00')]);
     expect(times).toHaveLength(24);
     expect(times.slice(0, 4).map(formatTime)).toEqual(['18:00', '20:00', '07:30', '09:30']);
   });
@@ -116,7 +116,7 @@ describe('getFollowUpTimes', () => {
       const settings = createSettings({ intervalMin });
       const durationsMs = Array.from({ length: 1440 }, (_, minuteOfDay) => {
         // The following night is an hour short.
-        const now = parseTime('2027-03-27T00:00') + minuteOfDay * MINUTE_MS;
+        const now = getInstant('2027-03-27T00:00') + minuteOfDay * MINUTE_MS;
         const reminderTimes = getReminderTimes({ settings, lastLiftAt: now, now });
         return getFollowUpTimes(settings, reminderTimes).at(-1) - now;
       });

@@ -7,9 +7,9 @@ import {
   isWakingTimeTooShort,
   needsClockCorrection,
 } from '../../src/domain/settings';
-import { createPeriod, createSettings, formatTime, parseTime } from '../helpers/domainFixtures';
+import { createPeriod, createSettings, formatTime, getInstant } from '../helpers/domainFixtures';
 
-const NOW = parseTime('10:25');
+const NOW = getInstant('10:25');
 
 it('defaults to 30 minutes, with quiet hours, sound and vibration on and the extras off', () => {
   expect(createDefaultSettings(NOW)).toMatchObject({
@@ -61,17 +61,17 @@ describe('applySettingsChanges', () => {
 
   it('drops the override when quiet hours are turned off', () => {
     const settings = createSettings({ quietHoursOverride: createPeriod('21:30', '23:30') });
-    const result = applySettingsChanges(settings, { quietEnabled: false }, parseTime('22:00'));
+    const result = applySettingsChanges(settings, { quietEnabled: false }, getInstant('22:00'));
     expect(result.quietHoursOverride).toBeNull();
   });
 });
 
 describe('getQuietHoursOverrideChanges', () => {
   function listTimesAfterOverride(time, durationMin, fields = {}) {
-    const now = parseTime(time);
+    const now = getInstant(time);
     const previous = createSettings(fields);
     const settings = { ...previous, ...getQuietHoursOverrideChanges(previous, durationMin, now) };
-    return getReminderTimes({ settings, lastLiftAt: parseTime('21:20'), now }, 4).map(formatTime);
+    return getReminderTimes({ settings, lastLiftAt: getInstant('21:20'), now }, 4).map(formatTime);
   }
 
   it('keeps the running countdown before quiet hours', () => {

@@ -1,13 +1,11 @@
 import { act } from '@testing-library/react-native';
 
-const DEFAULT_DAY = '2027-01-08';
+import { getInstant } from './domainFixtures';
+
+export { getInstant };
+
 const IDLE_STEP_MS = 50;
 const IDLE_STEP_COUNT = 3;
-
-/** Parses a local "HH:mm" time on Friday 8 January 2027, or a full ISO date and time. */
-export function getInstant(time) {
-  return Date.parse(time.includes('T') ? time : `${DEFAULT_DAY}T${time}`);
-}
 
 export async function advanceClock(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

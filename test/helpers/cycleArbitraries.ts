@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 
 /** The offset transitions of each zone in 2027, or a local midnight for a zone without any. */
-export const REFERENCE_TIMES = {
+const REFERENCE_TIMES = {
   'Europe/London': ['2027-03-28T01:00Z', '2027-10-31T01:00Z'],
   'Europe/Berlin': ['2027-03-28T01:00Z', '2027-10-31T01:00Z'],
   'America/New_York': ['2027-03-14T07:00Z', '2027-11-07T06:00Z'],

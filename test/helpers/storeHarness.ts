@@ -7,13 +7,13 @@ import { selectAreaRecordsById } from '../../src/state/slices/areasSlice';
 import { selectCountdown } from '../../src/state/slices/countdownSelectors';
 import { selectLiftDays } from '../../src/state/slices/liftsSlice';
 import { createAppStore } from '../../src/state/store';
-import { formatTime, parseTime } from './domainFixtures';
+import { formatTime, getInstant } from './domainFixtures';
 import { isReadCall, isWriteCall, listKeys, recordStorageCalls } from './storageCalls';
 
 /** Starts each test of the calling file at 10:00 on 8 January 2027, on fake timers. */
 export function installFakeClock() {
   beforeEach(() => {
-    jest.useFakeTimers({ now: parseTime('10:00') });
+    jest.useFakeTimers({ now: getInstant('10:00') });
   });
   afterEach(() => {
     jest.useRealTimers();
@@ -22,17 +22,17 @@ export function installFakeClock() {
 
 export const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
-export const setTime = (time) => jest.setSystemTime(parseTime(time));
+export const setTime = (time) => jest.setSystemTime(getInstant(time));
 
 /** Returns one record a day for the `dayCount` days up to `lastTime`, newest first. */
 export function createDailyRecords(lastTime, dayCount, createRecord = createLift) {
-  const lastAt = parseTime(lastTime);
+  const lastAt = getInstant(lastTime);
   return Array.from({ length: dayCount }, (_, index) => createRecord(lastAt - index * DAY_MS));
 }
 
 /** Creates a store that has not loaded yet, over `entries` or else over `contents`. */
 export function createHarness({ entries: initialEntries, ...contents } = {}) {
-  const installedAt = parseTime('2026-01-01T12:00');
+  const installedAt = getInstant('2026-01-01T12:00');
   const entries = initialEntries ?? createStoreEntries({ installedAt, ...contents });
   const storageCalls = [];
   const services = createStandInServices({

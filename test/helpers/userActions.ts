@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getInstant, waitForIdle } from './appClock';
 
-export async function pressControl(role, name) {
+async function pressControl(role, name) {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
   await waitForIdle();
 }

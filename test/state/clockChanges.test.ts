@@ -10,7 +10,7 @@ import {
   updateSettings,
 } from '../../src/state/slices/settingsThunks';
 import { selectLastSkinCheckAt } from '../../src/state/slices/skinChecksSlice';
-import { formatTime, parseTime } from '../helpers/domainFixtures';
+import { createNewArea, formatTime, getInstant } from '../helpers/domainFixtures';
 import { advanceTime, installFakeClock, launchHarness, setTime } from '../helpers/storeHarness';
 
 installFakeClock();
@@ -19,11 +19,11 @@ const handleLiftDone = () => handleReminderResponse({ type: 'liftDone', notifica
 
 describe('after the clock is set back', () => {
   it('ignores a future lift in the countdown', async () => {
-    const app = await launchHarness({ lifts: [createLift(parseTime('08:50'))] });
+    const app = await launchHarness({ lifts: [createLift(getInstant('08:50'))] });
     await app.runAction(logLift());
     setTime('09:00');
     await app.runAction(enterForeground());
-    expect(app.getCountdown().dueAt).toBe(parseTime('09:20'));
+    expect(app.getCountdown().dueAt).toBe(getInstant('09:20'));
     expect(app.listPendingTimes()[0]).toBe('09:20');
   });
 
@@ -36,19 +36,19 @@ describe('after the clock is set back', () => {
   });
 
   it('stores now as the anchor', async () => {
-    const app = await launchHarness({ installedAt: parseTime('15:00') });
+    const app = await launchHarness({ installedAt: getInstant('15:00') });
     await app.runAction(correctFutureTimestamps());
     setTime('10:10');
     await app.restartApp();
-    expect(app.getCountdown().dueAt).toBe(parseTime('10:30'));
+    expect(app.getCountdown().dueAt).toBe(getInstant('10:30'));
   });
 
   it('counts down from now when the corrected anchor cannot be written', async () => {
-    const app = await launchHarness({ installedAt: parseTime('15:00') });
+    const app = await launchHarness({ installedAt: getInstant('15:00') });
     app.storageFaults.failingWriteKeys = /settings/;
     await app.runAction(correctFutureTimestamps());
     setTime('10:10');
-    expect(app.getCountdown().dueAt).toBe(parseTime('10:30'));
+    expect(app.getCountdown().dueAt).toBe(getInstant('10:30'));
   });
 
   it('ignores a future pause when a headless response reschedules', async () => {
@@ -61,7 +61,7 @@ describe('after the clock is set back', () => {
   });
 
   it('loads the lifts of the days that it returns to', async () => {
-    const lifts = ['2026-12-01T09:50', '09:00'].map((time) => createLift(parseTime(time)));
+    const lifts = ['2026-12-01T09:50', '09:00'].map((time) => createLift(getInstant(time)));
     const app = await launchHarness({ lifts });
     setTime('2026-12-01T10:00');
     await app.runAction(enterForeground());
@@ -70,10 +70,10 @@ describe('after the clock is set back', () => {
 
   it('loads the latest skin check when the clock is corrected again', async () => {
     setTime('2026-12-01T10:00');
-    const app = await launchHarness({ skinChecks: [createSkinCheck(parseTime('08:00'))] });
+    const app = await launchHarness({ skinChecks: [createSkinCheck(getInstant('08:00'))] });
     setTime('10:00');
     await app.runAction(enterForeground());
-    expect(selectLastSkinCheckAt(app.getState(), Date.now())).toBe(parseTime('08:00'));
+    expect(selectLastSkinCheckAt(app.getState(), Date.now())).toBe(getInstant('08:00'));
   });
 });
 
@@ -84,9 +84,7 @@ describe('after a move from Singapore to Los Angeles', () => {
     setTime('2027-04-12T01:00Z');
     app = await launchHarness();
     await app.runAction(logLift());
-    await app.runAction(
-      createArea({ pointId: 'sacrum', severity: 'mild', openedOn: '2027-04-12', note: '' }),
-    );
+    await app.runAction(createArea(createNewArea({ openedOn: '2027-04-12' })));
     setTimeZone('America/Los_Angeles');
     await app.restartApp();
   });

@@ -2,7 +2,7 @@ import { createLift } from '../../dev/scenarios/records';
 import { selectLiftLogSections } from '../../src/state/slices/liftLogSelectors';
 import { logBackdatedLift } from '../../src/state/slices/liftsThunks';
 import { loadPartitions, repairPartition } from '../../src/state/slices/partitionThunks';
-import { parseTime } from '../helpers/domainFixtures';
+import { getInstant } from '../helpers/domainFixtures';
 import {
   createDailyRecords,
   installFakeClock,
@@ -22,7 +22,7 @@ async function loadSections(app, partitionCount) {
 it('orders days and their lifts newest first', async () => {
   const times = ['09:00', '2027-01-07T12:00', '09:30', '08:00'];
   const app = await launchHarness({
-    lifts: times.map((time) => createLift(parseTime(time), time)),
+    lifts: times.map((time) => createLift(getInstant(time), time)),
   });
   const notes = (await loadSections(app, 7)).map(({ data }) => data.map(({ note }) => note));
   expect(notes).toEqual([['09:30', '09:00', '08:00'], ['2027-01-07T12:00']]);
@@ -53,7 +53,7 @@ describe.each(['Europe/London', 'America/Los_Angeles', 'Asia/Kathmandu', 'Pacifi
     });
 
     it('omits a backdated day until the days after it are loaded', async () => {
-      await app.runAction(logBackdatedLift({ at: parseTime('2026-12-22T13:00'), note: null }));
+      await app.runAction(logBackdatedLift({ at: getInstant('2026-12-22T13:00'), note: null }));
       const dayKeys = selectLiftLogSections(app.getState(), 21).map(({ dayKey }) => dayKey);
       expect(dayKeys.at(-1)).toBe('2027-01-02');
     });

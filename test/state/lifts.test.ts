@@ -5,7 +5,7 @@ import {
   logLift,
   updateLiftNote,
 } from '../../src/state/slices/liftsThunks';
-import { parseTime } from '../helpers/domainFixtures';
+import { getInstant } from '../helpers/domainFixtures';
 import {
   advanceTime,
   createDailyRecords,
@@ -22,7 +22,7 @@ describe('logLift', () => {
     ['09:30:00', false],
     ['09:29:59', true],
   ])('after a lift at %s stores wasOverdue %s', async (previousTime, wasOverdue) => {
-    const app = await launchHarness({ lifts: [createLift(parseTime(previousTime))] });
+    const app = await launchHarness({ lifts: [createLift(getInstant(previousTime))] });
     await app.runAction(logLift());
     expect(app.listLifts()[0]).toMatchObject({ at: '2027-01-08T10:00:00.000Z', wasOverdue });
   });
@@ -75,7 +75,7 @@ describe('logLift', () => {
   });
 
   it.each(['failingReadKeys', 'failingWriteKeys'])('changes nothing with %s', async (fault) => {
-    const app = await launchHarness({ lifts: [createLift(parseTime('09:45'))] });
+    const app = await launchHarness({ lifts: [createLift(getInstant('09:45'))] });
     app.storageFaults[fault] = /lifts/;
     await expect(app.runAction(logLift())).rejects.toThrow('sitwell:lifts:2027-01-08');
     expect(app.listWrittenKeys()).toEqual([]);
@@ -134,15 +134,15 @@ describe('double-tap guard', () => {
 });
 
 it('restores the previous due time on undo', async () => {
-  const app = await launchHarness({ lifts: [createLift(parseTime('09:45'))] });
+  const app = await launchHarness({ lifts: [createLift(getInstant('09:45'))] });
   await app.runAction(logLift());
   await app.runAction(deleteLift(app.listLifts()[0]));
-  expect(app.getCountdown().dueAt).toBe(parseTime('10:15'));
+  expect(app.getCountdown().dueAt).toBe(getInstant('10:15'));
   expect(app.listPendingTimes()[0]).toBe('10:15');
 });
 
 it('keeps a note in any script across a restart, on its own lift only', async () => {
-  const lifts = [createLift(parseTime('09:00')), createLift(parseTime('09:30'))];
+  const lifts = [createLift(getInstant('09:00')), createLift(getInstant('09:30'))];
   const app = await launchHarness({ lifts });
   await app.runAction(updateLiftNote(lifts[0], '👩🏽‍🦽 درد "痛み"\n\\'));
   await app.restartApp();
@@ -157,8 +157,8 @@ describe('logBackdatedLift', () => {
     ['09:50', '10:20'],
     ['09:10', '10:15'],
   ])('at %s beside a lift at 09:45 gives a reminder at %s', async (time, expectedTime) => {
-    const app = await launchHarness({ lifts: [createLift(parseTime('09:45'))] });
-    await app.runAction(logBackdatedLift({ at: parseTime(time), note: null }));
+    const app = await launchHarness({ lifts: [createLift(getInstant('09:45'))] });
+    await app.runAction(logBackdatedLift({ at: getInstant(time), note: null }));
     expect(app.listPendingTimes()[0]).toBe(expectedTime);
   });
 

@@ -2,7 +2,7 @@ import { createLift } from '../../dev/scenarios/records';
 import { deleteAllData, enterForeground } from '../../src/state/slices/appThunks';
 import { deleteLift, logLift, updateLiftNote } from '../../src/state/slices/liftsThunks';
 import { handleReminderResponse } from '../../src/state/slices/responseThunks';
-import { parseTime } from '../helpers/domainFixtures';
+import { getInstant } from '../helpers/domainFixtures';
 import {
   advanceTime,
   createHarness,
@@ -111,7 +111,7 @@ describe('overlap with other work', () => {
     ['before', [handleLiftDone, enterForeground]],
     ['during', [enterForeground, handleLiftDone]],
   ])('keeps a lift that arrives %s a slow launch', async (_title, actionCreators) => {
-    const app = createHarness({ lifts: [createLift(parseTime('09:10'))] });
+    const app = createHarness({ lifts: [createLift(getInstant('09:10'))] });
     app.storageFaults.readDelayMs = 200;
     for (const createAction of actionCreators) {
       void app.dispatch(createAction());
@@ -123,7 +123,7 @@ describe('overlap with other work', () => {
   });
 
   it('keeps both changes when a save to the same partition is in flight', async () => {
-    const lift = createLift(parseTime('09:10'));
+    const lift = createLift(getInstant('09:10'));
     const app = await launchHarness({ lifts: [lift] });
     app.storageFaults.writeDelayMs = 500;
     void app.dispatch(updateLiftNote(lift, 'Tilted'));

@@ -7,7 +7,7 @@ import {
   stepDailyGoal,
   updateSettings,
 } from '../../src/state/slices/settingsThunks';
-import { parseTime } from '../helpers/domainFixtures';
+import { getInstant } from '../helpers/domainFixtures';
 import { advanceTime, installFakeClock, launchHarness, setTime } from '../helpers/storeHarness';
 
 installFakeClock();
@@ -82,7 +82,7 @@ describe('a 2-hour pause from 10:00', () => {
 
   it('survives a restart', async () => {
     await app.restartApp();
-    expect(app.getCountdown()).toMatchObject({ status: 'paused', endAt: parseTime('12:00') });
+    expect(app.getCountdown()).toMatchObject({ status: 'paused', endAt: getInstant('12:00') });
   });
 
   it.each([

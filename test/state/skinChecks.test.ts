@@ -5,7 +5,7 @@ import {
   selectSkinCheckTimes,
 } from '../../src/state/slices/skinChecksSlice';
 import { deleteSkinCheck, logSkinCheck } from '../../src/state/slices/skinChecksThunks';
-import { parseTime } from '../helpers/domainFixtures';
+import { createNewArea, getInstant } from '../helpers/domainFixtures';
 import { advanceTime, installFakeClock, launchHarness } from '../helpers/storeHarness';
 
 installFakeClock();
@@ -24,21 +24,19 @@ it.each([
 });
 
 it('returns to a check from last month on undo', async () => {
-  const previousAt = parseTime('2026-12-01T08:00');
+  const previousAt = getInstant('2026-12-01T08:00');
   const app = await launchHarness({ skinChecks: [createSkinCheck(previousAt)] });
   await app.runAction(deleteSkinCheck(await app.runAction(logSkinCheck())));
   expect(getLastCheckAt(app)).toBe(previousAt);
 });
 
 it('counts a new area as the last check', async () => {
-  const app = await launchHarness({ skinChecks: [createSkinCheck(parseTime('08:00'))] });
-  await app.runAction(
-    createArea({ pointId: 'sacrum', severity: 'mild', openedOn: '2027-01-04', note: '' }),
-  );
-  expect(getLastCheckAt(app)).toBe(parseTime('10:00'));
+  const app = await launchHarness({ skinChecks: [createSkinCheck(getInstant('08:00'))] });
+  await app.runAction(createArea(createNewArea({ openedOn: '2027-01-04' })));
+  expect(getLastCheckAt(app)).toBe(getInstant('10:00'));
 });
 
 it('ignores a check in the future', async () => {
-  const app = await launchHarness({ skinChecks: [createSkinCheck(parseTime('11:00'))] });
+  const app = await launchHarness({ skinChecks: [createSkinCheck(getInstant('11:00'))] });
   expect(getLastCheckAt(app)).toBeUndefined();
 });

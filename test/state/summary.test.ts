@@ -1,7 +1,7 @@
 import { createAreaHistory, createLift, createSkinCheck } from '../../dev/scenarios/records';
 import { selectSummaryData } from '../../src/state/slices/summarySelectors';
 import { loadSummaryData } from '../../src/state/slices/summaryThunks';
-import { parseTime, TODAY_KEY } from '../helpers/domainFixtures';
+import { getInstant, TODAY_KEY } from '../helpers/domainFixtures';
 import {
   createDailyRecords,
   installFakeClock,
@@ -36,7 +36,7 @@ it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
 );
 
 it('marks the days before the first launch', async () => {
-  const app = await launchHarness({ installedAt: parseTime('2027-01-04T23:00') });
+  const app = await launchHarness({ installedAt: getInstant('2027-01-04T23:00') });
   const dayKeys = listDayKeys(await loadSummary(app, 7), (day) => day.isBeforeFirstLaunch);
   expect(dayKeys).toEqual(['2027-01-02', '2027-01-03']);
 });
@@ -44,7 +44,7 @@ it('marks the days before the first launch', async () => {
 it('starts from the oldest lift when the first launch is dated in the future', async () => {
   const app = await launchHarness({
     settings: { firstLaunchOn: '2030-01-01' },
-    lifts: [createLift(parseTime('2027-01-03T08:00'))],
+    lifts: [createLift(getInstant('2027-01-03T08:00'))],
   });
   const dayKeys = listDayKeys(await loadSummary(app, 7), (day) => day.isBeforeFirstLaunch);
   expect(dayKeys).toEqual(['2027-01-02']);
@@ -52,8 +52,8 @@ it('starts from the oldest lift when the first launch is dated in the future', a
 
 it('counts a new area as a skin check on the day that it was logged', async () => {
   const app = await launchHarness({
-    skinChecks: [createSkinCheck(parseTime('2027-01-03T08:00'))],
-    areas: [createAreaHistory(parseTime('2027-01-06T08:00'), { openedOn: '2027-01-04' })],
+    skinChecks: [createSkinCheck(getInstant('2027-01-03T08:00'))],
+    areas: [createAreaHistory(getInstant('2027-01-06T08:00'), { openedOn: '2027-01-04' })],
   });
   const dayKeys = listDayKeys(await loadSummary(app, 7), (day) => day.hasSkinCheck);
   expect(dayKeys).toEqual(['2027-01-03', '2027-01-06']);

@@ -2,7 +2,7 @@ import { createLift } from '../../dev/scenarios/records';
 import { backgroundEntered } from '../../src/state/slices/appSlice';
 import { enterForeground } from '../../src/state/slices/appThunks';
 import { createTicker } from '../../src/state/ticker';
-import { parseTime } from '../helpers/domainFixtures';
+import { getInstant } from '../helpers/domainFixtures';
 import { advanceTime, installFakeClock, launchHarness, setTime } from '../helpers/storeHarness';
 
 installFakeClock();
@@ -11,7 +11,7 @@ let app;
 let tickTimes;
 let unsubscribe;
 beforeEach(async () => {
-  app = await launchHarness({ lifts: [createLift(parseTime('09:30:01.250'))] });
+  app = await launchHarness({ lifts: [createLift(getInstant('09:30:01.250'))] });
   const ticker = createTicker(app.getStore(), app.clock);
   tickTimes = [];
   unsubscribe = ticker.subscribe(() => tickTimes.push(ticker.getNow()));
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 it('aligns ticks with the due time, before and after it', async () => {
   await advanceTime(3500);
-  expect(tickTimes.map((time) => time - parseTime('10:00'))).toEqual([0, 250, 1250, 2250, 3250]);
+  expect(tickTimes.map((time) => time - getInstant('10:00'))).toEqual([0, 250, 1250, 2250, 3250]);
 });
 
 it('does not access storage', async () => {
@@ -42,5 +42,5 @@ it('samples the clock on a return to the foreground', async () => {
   app.dispatch(backgroundEntered());
   setTime('14:00');
   await app.runAction(enterForeground());
-  expect(tickTimes.at(-1)).toBe(parseTime('14:00'));
+  expect(tickTimes.at(-1)).toBe(getInstant('14:00'));
 });

@@ -12,6 +12,7 @@ import {
   updateSettings,
 } from '../../src/state/slices/settingsThunks';
 import { logSkinCheck } from '../../src/state/slices/skinChecksThunks';
+import { createNewArea } from '../helpers/domainFixtures';
 import { installFakeClock, launchHarness } from '../helpers/storeHarness';
 import { getVersion1Value, VERSION_1_ENTRIES } from '../helpers/version1Entries';
 
@@ -44,10 +45,7 @@ describe.each(Object.keys(LOAD_FAILURES))('with load status %s', (status) => {
     ['updateLiftNote', updateLiftNote(lift, null)],
     ['deleteLift', deleteLift(lift)],
     ['logSkinCheck', logSkinCheck()],
-    [
-      'createArea',
-      createArea({ pointId: 'sacrum', severity: 'mild', openedOn: '2027-01-08', note: '' }),
-    ],
+    ['createArea', createArea(createNewArea())],
     ['deleteArea', deleteArea('area-1')],
   ])('%s rejects without a write', async (_name, action) => {
     const app = await startFailingLaunch(status);

@@ -4,7 +4,7 @@ import {
   formatFullDate,
   formatRelativeDate,
 } from '../../src/utils/formatDate';
-import { parseTime } from '../helpers/domainFixtures';
+import { getInstant } from '../helpers/domainFixtures';
 
 it.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('keeps a calendar date in %s', (timeZone) => {
   setTimeZone(timeZone);
@@ -39,5 +39,5 @@ it.each([
   ['12:05', false, '12:05\u00A0PM'],
   ['15:50', false, '3:50\u00A0PM'],
 ])('formats %s with uses24HourClock %s as %s', (time, uses24HourClock, expectedText) => {
-  expect(formatClockTime(parseTime(time), uses24HourClock)).toBe(expectedText);
+  expect(formatClockTime(getInstant(time), uses24HourClock)).toBe(expectedText);
 });

@@ -3,7 +3,7 @@ import { enterForeground } from '../../../src/state/slices/appThunks';
 import { addAreaNote } from '../../../src/state/slices/areasThunks';
 import { logLift } from '../../../src/state/slices/liftsThunks';
 import { loadSummaryData } from '../../../src/state/slices/summaryThunks';
-import { parseTime } from '../../helpers/domainFixtures';
+import { getInstant } from '../../helpers/domainFixtures';
 import { createDailyRecords, installFakeClock, launchHarness } from '../../helpers/storeHarness';
 
 installFakeClock();
@@ -81,7 +81,7 @@ it('writes one key to change an area', async () => {
 });
 
 it('ignores keys that it does not recognise', async () => {
-  const app = await launchHarness({ lifts: [createLift(parseTime('09:00'))] });
+  const app = await launchHarness({ lifts: [createLift(getInstant('09:00'))] });
   Object.assign(app.entries, { 'other:key': '{', 'sitwell:lifts:undefined': '{' });
   await app.restartApp();
   expect(app.getState().lifts.utcDays).toEqual(['2027-01-08']);
