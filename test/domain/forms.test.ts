@@ -32,13 +32,17 @@ describe('lift note', () => {
     expect(getErrors(liftNoteFormSchema, { note: ` ${character.repeat(280)} ` })).toEqual({});
   });
 
-  it('refuses 281 characters', () => {
+  it('rejects 281 characters', () => {
     const errors = getErrors(liftNoteFormSchema, { note: 'a'.repeat(281) });
     expect(errors).toEqual({ note: 'Shorten the note to 280 characters' });
   });
 
-  it('counts an emoji as one character and ignores surrounding spaces', () => {
-    expect(countCharacters(' ok 💪 ')).toBe(4);
+  it('counts an emoji as one character', () => {
+    expect(countCharacters('ok 💪')).toBe(4);
+  });
+
+  it('does not count surrounding spaces', () => {
+    expect(countCharacters(' ok ')).toBe(2);
   });
 });
 
@@ -120,7 +124,7 @@ describe('daily goal', () => {
   });
 
   it.each(['', ' ', '.', '0', '201', '-5', '2.5', '2,5', '1e2', '0x10', '2 5', 'ten'])(
-    'refuses %j',
+    'rejects %j',
     (dailyGoal) => {
       const errors = getErrors(dailyGoalFormSchema, { dailyGoal });
       expect(errors).toEqual({ dailyGoal: 'Enter a whole number from 1 to 200' });
@@ -137,7 +141,7 @@ describe('delete confirmation', () => {
   );
 
   it.each(['', 'DELET', 'DELETED', "don't delete", 'DEL ETE', 'Delete?', '.delete'])(
-    'refuses %j',
+    'rejects %j',
     (confirmation) => {
       const errors = getErrors(deleteDataFormSchema, { confirmation });
       expect(errors).toEqual({ confirmation: 'Type the word DELETE to go ahead' });

@@ -92,7 +92,7 @@ describe('getReminderTimes', () => {
 });
 
 describe('getNextReminderAt', () => {
-  it('finds the only reminder, which a 25-hour day makes room for', () => {
+  it('finds a reminder 10 days ahead, on the only day whose waking time exceeds the interval', () => {
     const fields = { now: '2027-10-21T12:00', quietStart: '02:30', quietEnd: '00:30' };
     const input = createCycleInput({ ...fields, intervalMin: 120 });
     expect(getNextReminderAt(input)).toBe(getInstant('2027-10-31T01:30Z'));

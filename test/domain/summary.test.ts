@@ -16,7 +16,7 @@ it('averages over days without lifts too', () => {
 it.each([
   ['before the first launch', createDay(0, { isBeforeFirstLaunch: true })],
   ['with an unknown count', createDay(null)],
-])('leaves a day %s out of the average', (_title, excludedDay) => {
+])('excludes a day %s from the average', (_title, excludedDay) => {
   const totals = calculateSummaryTotals([excludedDay, createDay(20)], 30);
   expect(totals).toMatchObject({ averagedDayCount: 1, averageLiftCount: 20 });
 });

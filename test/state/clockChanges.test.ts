@@ -94,9 +94,12 @@ describe('after a move from Singapore to Los Angeles', () => {
     expect([dayKey, formatTime(Date.parse(at))]).toEqual(['2027-04-11', '18:00']);
   });
 
-  it('keeps openedOn and counts 1 day', () => {
-    const [{ area }] = app.listAreaRecords();
-    expect([area.openedOn, getDaysOpen(area, '2027-04-11')]).toEqual(['2027-04-12', 1]);
+  it('keeps openedOn', () => {
+    expect(app.listAreaRecords()[0].area.openedOn).toBe('2027-04-12');
+  });
+
+  it('counts 1 day open on 11 April', () => {
+    expect(getDaysOpen(app.listAreaRecords()[0].area, '2027-04-11')).toBe(1);
   });
 
   it('moves quiet hours to the new zone', () => {

@@ -31,16 +31,13 @@ it('returns the state to a first launch', async () => {
   });
 });
 
-it('cancels and dismisses every notification', async () => {
+it('removes every notification', async () => {
   setTime('10:15');
   await app.runAction(sendTestReminder());
   await app.runAction(deleteAllData());
-  const center = app.notificationCenter;
-  expect([center.listPending(), center.listDelivered(), center.skinCheckTimes]).toEqual([
-    [],
-    [],
-    [],
-  ]);
+  expect(app.notificationCenter.listPending()).toEqual([]);
+  expect(app.notificationCenter.listDelivered()).toEqual([]);
+  expect(app.notificationCenter.skinCheckTimes).toEqual([]);
 });
 
 it('leaves nothing from a save and a rescheduling that were in flight', async () => {

@@ -29,7 +29,8 @@ it.each([
 ])('ends without a lift on %s', async (_title, action) => {
   await advanceTime(5000);
   await app.runAction(action);
-  expect([selectHold(app.getState()), app.listLifts()]).toEqual([null, []]);
+  expect(selectHold(app.getState())).toBeNull();
+  expect(app.listLifts()).toEqual([]);
 });
 
 it('ignores Cancel 200 ms after the start', async () => {

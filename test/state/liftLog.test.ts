@@ -83,9 +83,14 @@ describe('an older day that does not load', () => {
       app.entries[KEY] = corruptValue(app.entries[KEY]);
     });
 
-    it('is one row between the other days, and is not rewritten', async () => {
+    it('is one row between the other days', async () => {
       await app.restartApp();
       expect(await loadOldestRows()).toEqual([2, 'invalid', 2]);
+    });
+
+    it('is not rewritten by the load', async () => {
+      await app.restartApp();
+      await loadOldestRows();
       expect(app.listWrittenKeys()).toEqual([]);
     });
 

@@ -169,7 +169,7 @@ describe('logBackdatedLift', () => {
     expect(notes).toEqual([null, 'Added later']);
   });
 
-  it('does not overwrite a damaged partition', async () => {
+  it('does not overwrite an invalid partition', async () => {
     const app = await launchHarness({ lifts: createDailyRecords('09:00', 30) });
     app.entries[OLDER_KEY] = '[{"id"';
     await expect(app.runAction(logBackdatedLift(olderLift))).rejects.toThrow('value is invalid');

@@ -41,7 +41,7 @@ function resolveParameters({ app, dispatchCount }, { name, target, targetIndex, 
   return records.length > 0 ? [records[targetIndex % records.length], ...parameters] : null;
 }
 
-/** A response counts as saved unless a failure notification appears while it is handled. */
+/** A response counts as saved unless the write that would have added its lift was rejected. */
 function dispatchResponse(context, notificationIndex) {
   const { app, model, deliveredIds, rejectedValues, restartCount } = context;
   const now = Date.now();
@@ -131,7 +131,8 @@ async function runBatch(context, batch) {
 
 function expectValidNotifications({ app, expectedFailureCount }) {
   const fireTimes = app.notificationCenter.listPending().map(({ fireAt }) => fireAt.getTime());
-  expect([...new Set(fireTimes)].slice(0, 48)).toEqual(fireTimes);
+  expect(fireTimes).toEqual([...new Set(fireTimes)]);
+  expect(fireTimes.length).toBeLessThanOrEqual(48);
   const failureKinds = app.listDeliveredKinds().filter((kind) => kind === 'saveFailure');
   expect(failureKinds).toHaveLength(expectedFailureCount);
 }

@@ -33,15 +33,21 @@ it('dismisses the delivered reminders', async () => {
   expect(app.listDeliveredKinds()).toEqual([]);
 });
 
-it.each(['Today', 'BodyMap'])(
-  'opens %s for a tap on the body, and logs nothing',
-  async (destination) => {
-    const app = await launchHarness();
+describe.each(['Today', 'BodyMap'])('a tap on a body that leads to %s', (destination) => {
+  let app;
+  beforeEach(async () => {
+    app = await launchHarness();
     await app.runAction(handleReminderResponse({ type: 'open', destination }));
+  });
+
+  it('requests that tab', () => {
     expect(app.getState().app.requestedTab).toBe(destination);
+  });
+
+  it('writes nothing', () => {
     expect(app.listWrittenKeys()).toEqual([]);
-  },
-);
+  });
+});
 
 it('logs nothing after "Delete all data"', async () => {
   const app = await launchHarness();
@@ -148,29 +154,39 @@ describe('headless launch', () => {
     expect(app.notificationCenter.listPending()).toHaveLength(48);
   });
 
-  it.each([
+  describe.each([
     ['a failed write', { failingWriteKeys: /lifts/ }, {}],
     ['a failed read', { failingReadKeys: /settings/ }, {}],
-    ['a damaged store', {}, { 'sitwell:lifts:2027-01-08': '[{' }],
+    ['an invalid store', {}, { 'sitwell:lifts:2027-01-08': '[{' }],
     ['a newer store', {}, { 'sitwell:version': '2' }],
-  ])('reports %s in a notification and keeps the reminders', async (_title, faults, values) => {
-    const app = await launchHarness();
-    app.terminateApp();
-    Object.assign(app.storageFaults, faults);
-    Object.assign(app.entries, values);
-    await app.runAction(handleLiftDone());
-    expect(app.listDeliveredKinds()).toEqual(['saveFailure']);
-    expect(app.listPendingTimes()).toHaveLength(24);
-    expect(app.listWrittenKeys()).toEqual([]);
+  ])('with %s', (_title, faults, values) => {
+    let app;
+    beforeEach(async () => {
+      app = await launchHarness();
+      app.terminateApp();
+      Object.assign(app.storageFaults, faults);
+      Object.assign(app.entries, values);
+      await app.runAction(handleLiftDone());
+    });
+
+    it('reports the failure in a notification', () => {
+      expect(app.listDeliveredKinds()).toEqual(['saveFailure']);
+    });
+
+    it('keeps the reminders', () => {
+      expect(app.listPendingTimes()).toHaveLength(24);
+    });
+
+    it('writes nothing', () => {
+      expect(app.listWrittenKeys()).toEqual([]);
+    });
   });
 
   it('retries a failed rescheduling before it resolves', async () => {
     const app = createHarness();
     jest.spyOn(app.reminderScheduler, 'schedule').mockRejectedValueOnce(new Error('Service busy'));
-    const timeCount = await app
-      .dispatch(handleLiftDone())
-      .then(() => app.listPendingTimes().length);
-    expect(timeCount).toBe(24);
+    await app.dispatch(handleLiftDone());
+    expect(app.listPendingTimes()).toHaveLength(24);
   });
 
   it('resolves when the failure notification fails too', async () => {

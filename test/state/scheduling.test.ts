@@ -35,17 +35,25 @@ it('replaces the series when intervalMin changes', async () => {
   expectTenMinuteSchedule();
 });
 
-it('still has a notification pending after 72 untouched hours', async () => {
+it('has follow-ups pending after 72 hours without interaction', async () => {
   await app.runAction(updateSettings({ intervalMin: 10 }));
   await advanceTime(72 * HOUR_MS);
   expect(app.listPendingTimes('followUp')).toEqual(['11:10', '13:10', '15:10']);
 });
 
-it('refills the series and clears the tray on foreground', async () => {
-  setTime('15:10');
-  await app.runAction(enterForeground());
-  expect(app.listPendingTimes()).toHaveLength(24);
-  expect(app.listDeliveredKinds()).toEqual([]);
+describe('a return to the foreground after unanswered reminders', () => {
+  beforeEach(async () => {
+    setTime('15:10');
+    await app.runAction(enterForeground());
+  });
+
+  it('refills the series', () => {
+    expect(app.listPendingTimes()).toHaveLength(24);
+  });
+
+  it('dismisses the delivered reminders', () => {
+    expect(app.listDeliveredKinds()).toEqual([]);
+  });
 });
 
 it('applies each change of sound to every pending notification', async () => {

@@ -31,7 +31,7 @@ describe('first launch', () => {
     expect(app.entries['sitwell:version']).toBe('1');
   });
 
-  it('reports a refused permission', async () => {
+  it('reports a denied permission', async () => {
     const app = await launchHarness({ entries: {} });
     app.notificationCenter.deliveryStatus = 'permissionUndetermined';
     app.notificationCenter.promptResult = 'permissionDenied';

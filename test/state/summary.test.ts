@@ -63,12 +63,25 @@ describe.each([
   ['sitwell:lifts:2026-11-02', ['2026-11-02']],
   ['sitwell:skinChecks:2026-11-02', []],
 ])('with a fault in %s', (key, expectedUnknownDayKeys) => {
-  it.each(['[{"id":', '{}'])('is incomplete for the value %s, which stays stored', async (json) => {
-    const app = await launchHarness({ entries: { ...VERSION_1_ENTRIES, [key]: json } });
-    const summary = await loadSummary(app, 90);
-    expect(summary.failedPartitions).toMatchObject([{ status: 'invalid' }]);
-    expect(listDayKeys(summary, (day) => day.liftCount === null)).toEqual(expectedUnknownDayKeys);
-    expect(app.listWrittenKeys()).toEqual([]);
+  describe.each(['[{"id":', '{}'])('when its value is %s', (json) => {
+    let app;
+    let summary;
+    beforeEach(async () => {
+      app = await launchHarness({ entries: { ...VERSION_1_ENTRIES, [key]: json } });
+      summary = await loadSummary(app, 90);
+    });
+
+    it('lists the partition as invalid', () => {
+      expect(summary.failedPartitions).toMatchObject([{ status: 'invalid' }]);
+    });
+
+    it(`has a null liftCount on ${JSON.stringify(expectedUnknownDayKeys)}`, () => {
+      expect(listDayKeys(summary, (day) => day.liftCount === null)).toEqual(expectedUnknownDayKeys);
+    });
+
+    it('writes nothing', () => {
+      expect(app.listWrittenKeys()).toEqual([]);
+    });
   });
 
   it('is incomplete until a failed read is retried', async () => {

@@ -6,7 +6,8 @@ import {
 import { createSettings } from '../../helpers/domainFixtures';
 import { getVersion1Value, VERSION_1_ENTRIES } from '../../helpers/version1Entries';
 
-const listPrefixes = (json) => Array.from(json.split(''), (_, length) => json.slice(0, length));
+const listPrefixes = (json) =>
+  Array.from({ length: json.length }, (_, length) => json.slice(0, length));
 
 /** Returns the members of `records` whose whole JSON text is in `prefix`. */
 const listCompleteRecords = (records, prefix) =>
@@ -88,7 +89,7 @@ describe('parseAreaRecord', () => {
   });
 
   it.each([{ pointId: 'nose' }, { severity: 4 }, { openedOn: '2027-02-30' }])(
-    'invents no value for %j',
+    'returns null for %j',
     (fields) => {
       expect(parseWithFields(fields)).toEqual({ isValid: false, value: null });
     },

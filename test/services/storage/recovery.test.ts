@@ -115,7 +115,7 @@ it('keeps a lift logged between two presses of "Keep the rest"', async () => {
   expect(app.listLifts()[0].id).toBe('new-lift');
 });
 
-it('resets a damaged store', async () => {
+it('resets an invalid store', async () => {
   const app = await launchWithValues({ [SETTINGS_KEY]: '{' });
   await app.runAction(deleteAllData());
   expect(getLoadState(app).status).toBe('ready');
