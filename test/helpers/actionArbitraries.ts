@@ -61,7 +61,10 @@ const actionArbitrary = fc.oneof(
   createActionArbitrary('correctFutureTimestamps', { weight: 1 }),
 );
 
-const createRareFlagArbitrary = (period) => fc.nat(period).map((value) => value === 3);
+/** Generates `true` once for every `falseWeight` times that it generates `false`. */
+function createFlagArbitrary(falseWeight) {
+  return fc.oneof(fc.constant(true), { weight: falseWeight, arbitrary: fc.constant(false) });
+}
 
 /** A batch is a group of overlapping actions, with the faults and the events around it. */
 export const batchArbitrary = fc.record({
@@ -70,6 +73,6 @@ export const batchArbitrary = fc.record({
   writeFailures: fc.array(fc.constantFrom(false, false, true), { maxLength: 5 }),
   writeDelayMs: fc.constantFrom(0, 7, 40),
   schedulingDelayMs: fc.constantFrom(0, 25),
-  deletesAllData: createRareFlagArbitrary(25),
-  restartsApp: createRareFlagArbitrary(3),
+  deletesAllData: createFlagArbitrary(25),
+  restartsApp: createFlagArbitrary(3),
 });

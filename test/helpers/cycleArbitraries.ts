@@ -58,7 +58,7 @@ export const cycleCaseArbitrary = fc
       fc.integer({ min: -12 * HOUR_MS, max: 12 * HOUR_MS }),
     ),
     intervalMin: fc.constantFrom(10, 15, 20, 30, 45, 60, 120),
-    quietEnabled: fc.nat(7).map((value) => value !== 4),
+    quietEnabled: fc.oneof({ weight: 7, arbitrary: fc.constant(true) }, fc.constant(false)),
     quietStartMinute: minuteOfDayArbitrary,
     quietEndMinute: minuteOfDayArbitrary,
     anchorAgeMs: fc.oneof(ageMsArbitrary, fc.constantFrom(-HOUR_MS, 400 * DAY_MS)),
