@@ -2,6 +2,15 @@ import type { LiftEvent } from './records';
 
 const DOUBLE_TAP_TIMEOUT_MS = 3000;
 const DEBOUNCE_TIMEOUT_MS = 600;
+const DEBOUNCE_RADIUS = 30;
+
+export interface Touch {
+  controlId: string;
+  /** Milliseconds on a monotonic clock. */
+  timestamp: number;
+  pageX: number;
+  pageY: number;
+}
 
 /** A lift logged at the current time, as opposed to a backdated one. */
 export interface LoggedLift {
@@ -21,7 +30,8 @@ export function isDoubleTap(previous: LoggedLift | null, pressedAt: number): boo
   return wasWriteInFlight || isWithinDoubleTapTimeout(previousAt, pressedAt);
 }
 
-/** Returns true when `pressedAt` follows `previousAt` too closely to be a deliberate second press. */
-export function isContactBounce(previousAt: number, pressedAt: number): boolean {
-  return pressedAt >= previousAt && pressedAt - previousAt < DEBOUNCE_TIMEOUT_MS;
+/** Returns true when `touch` follows `previous` too closely, in time and position, to be deliberate. */
+export function isRepeatedTouch(previous: Touch, touch: Touch): boolean {
+  const distance = Math.hypot(touch.pageX - previous.pageX, touch.pageY - previous.pageY);
+  return touch.timestamp - previous.timestamp < DEBOUNCE_TIMEOUT_MS && distance < DEBOUNCE_RADIUS;
 }

@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { ToastHost } from '../components/common/ToastHost';
+import { LastTouchContext } from '../context/LastTouchContext';
 import { useServices } from '../context/ServicesContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useReduceMotion } from '../hooks/useReduceMotion';
@@ -19,6 +20,7 @@ export function AppShell() {
   useAppLifecycle();
   const { device } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const lastTouchRef = useRef(null);
   const isDark = useColorScheme() === 'dark';
   const isReduceMotionEnabled = useReduceMotion();
   const theme = useMemo(
@@ -30,11 +32,13 @@ export function AppShell() {
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style="auto" />
-      <ToastHost>
-        <ErrorBoundary FallbackComponent={CrashScreen} onError={device.hideSplashScreen}>
-          {(areFontsLoaded || fontError) && <RootNavigator />}
-        </ErrorBoundary>
-      </ToastHost>
+      <LastTouchContext value={lastTouchRef}>
+        <ToastHost>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={device.hideSplashScreen}>
+            {(areFontsLoaded || fontError) && <RootNavigator />}
+          </ErrorBoundary>
+        </ToastHost>
+      </LastTouchContext>
     </ThemeProvider>
   );
 }

@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={routeName}
             role="tab"
             aria-label={label}
-            aria-selected={isFocused}
+            isSelected={isFocused}
             style={styles.tab}
             onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
           >

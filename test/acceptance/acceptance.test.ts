@@ -10,6 +10,7 @@ import {
   getRingAppearance,
   getRingText,
   getScheduledTimes,
+  isControlSelected,
 } from '../helpers/screenQueries';
 import {
   deleteAllData,
@@ -324,7 +325,7 @@ describe('12. delete all data', () => {
   it('restores the default settings', async () => {
     await pressButton('I understand');
     await openTab('Settings');
-    expect(screen.getByRole('radio', { name: '30 min' })).toBeChecked();
+    expect(isControlSelected('radio', '30 min')).toBe(true);
     expect(screen.getByRole('switch', { name: 'Sound' })).toBeChecked();
   });
 });

@@ -1,8 +1,15 @@
 import { expect } from '@playwright/test';
 
 import { test } from './helpers/fixtures';
-import { getControl, openScenario, waitForStableLayout } from './helpers/preview';
-import { getBoundingBox, performTouch } from './helpers/touch';
+import {
+  getControl,
+  openScenario,
+  setViewport,
+  VIEWPORTS,
+  waitForStableLayout,
+} from './helpers/preview';
+import { tapControls } from './helpers/steps';
+import { getBoundingBox, performDoubleTap, performTouch } from './helpers/touch';
 
 const LINGERING_PRESS = { durationMs: 1500, deltaX: 5 };
 const MILD_DOT_SELECTOR = 'circle[fill="#F5923E"]';
@@ -51,4 +58,18 @@ test('switches tab for a press of 1500 ms', async ({ page }) => {
 test('logs one lift for a press of 1500 ms on "Lift done"', async ({ page }) => {
   await performTouch(getControl(page, 'Lift done'), LINGERING_PRESS);
   await expect(getControl(page, '19 of 30 lifts today')).toBeVisible();
+});
+
+test('logs no lift for a double tap on a pause option', async ({ page }) => {
+  await tapControls('Pause')(page);
+  await performDoubleTap(getControl(page, '2 hours'));
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^Paused until 17:31/);
+  await expect(getControl(page, '18 of 30 lifts today')).toBeVisible();
+});
+
+test('deletes nothing for a double tap on "Delete area" in landscape', async ({ page }) => {
+  await setViewport(page, VIEWPORTS.landscape);
+  await tapControls('Body Map', 'Sacrum', 'Mild')(page);
+  await performDoubleTap(getControl(page, 'Delete area'), 0.65);
+  await expect(page.getByText('Delete this area?')).toBeVisible();
 });

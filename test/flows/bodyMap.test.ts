@@ -3,7 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAreaHistory } from '../../dev/scenarios/records';
 import { getInstant, waitForIdle } from '../helpers/appClock';
 import { renderApp } from '../helpers/renderApp';
-import { getButtonNames, getMarkerColor } from '../helpers/screenQueries';
+import {
+  getButtonNames,
+  getControl,
+  getMarkerColor,
+  isControlSelected,
+} from '../helpers/screenQueries';
 import { openTab, pressButton, selectOption } from '../helpers/userActions';
 
 const createArea = (pointId, severity) =>
@@ -91,7 +96,7 @@ describe('with several areas on one point', () => {
   });
 
   it('marks the view that has them', () => {
-    expect(screen.getByRole('radio', { name: 'Back, 2 active areas' })).toBeOnTheScreen();
+    expect(getControl('radio', 'Back, 2 active areas')).toBeOnTheScreen();
   });
 
   it('lists them in the point sheet, worst first', async () => {
@@ -115,5 +120,5 @@ it("opens on the view of the badge's area each time", async () => {
   await selectOption('Back');
   await openTab('Today');
   await pressButton('Mild · Left knee');
-  expect(screen.getByRole('radio', { name: 'Front' })).toBeChecked();
+  expect(isControlSelected('radio', 'Front')).toBe(true);
 });

@@ -93,11 +93,4 @@ describe('on another tab', () => {
     await openTab('Today');
     expect(screen.getByText('1 of 30 lifts today')).toBeOnTheScreen();
   });
-
-  it('ignores a double tap that lands on Undo', async () => {
-    await pressButton('Lift done');
-    await pressButton('Undo');
-    await openTab('Today');
-    expect(screen.getByText('1 of 30 lifts today')).toBeOnTheScreen();
-  });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceClock } from '../helpers/appClock';
 import { renderApp, resumeAppAt } from '../helpers/renderApp';
-import { getRingText, getScheduledTimes } from '../helpers/screenQueries';
+import { getRingText, getScheduledTimes, isControlSelected } from '../helpers/screenQueries';
 import {
   openAreaForm,
   openTab,
@@ -46,7 +46,7 @@ describe('a tap on a notification body', () => {
     await renderApp({
       configureServices: ({ notificationCenter }) => notificationCenter.sendResponse(response),
     });
-    expect(screen.getByRole('tab', { name: 'Body Map' })).toBeSelected();
+    expect(isControlSelected('tab', 'Body Map')).toBe(true);
   });
 
   it('asks before it leaves a form with unsaved input', async () => {

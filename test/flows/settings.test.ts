@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { describeOnPlatform } from '../helpers/describeOnPlatform';
 import { renderApp } from '../helpers/renderApp';
-import { getButtonNames } from '../helpers/screenQueries';
+import { getButtonNames, isControlSelected } from '../helpers/screenQueries';
 import {
   deleteAllData,
   enterText,
@@ -31,7 +31,7 @@ it('keeps a changed interval after a restart', async () => {
   await selectOption('45 min');
   await app.restartApp();
   await openTab('Settings');
-  expect(screen.getByRole('radio', { name: '45 min' })).toBeChecked();
+  expect(isControlSelected('radio', '45 min')).toBe(true);
 });
 
 describe('daily goal', () => {

@@ -4,6 +4,7 @@ import { createAreaHistory, createLift } from '../../dev/scenarios/records';
 import { getResolveChange } from '../../src/domain/areaChanges';
 import { getInstant, waitForIdle } from '../helpers/appClock';
 import { renderApp } from '../helpers/renderApp';
+import { isControlSelected } from '../helpers/screenQueries';
 import {
   enterText,
   openAreaDetail,
@@ -63,7 +64,7 @@ describe('keeps the input and changes nothing when it cannot save', () => {
     await selectOption('Moderate');
     await enterText('Note (optional)', 'Blister');
     await expectFailedWrite('Save');
-    expect(screen.getByRole('radio', { name: 'Moderate' })).toBeChecked();
+    expect(isControlSelected('radio', 'Moderate')).toBe(true);
     expect(screen.getByDisplayValue('Blister')).toBeOnTheScreen();
   });
 
@@ -83,7 +84,7 @@ describe('keeps the input and changes nothing when it cannot save', () => {
     await pressButton(buttonName);
     await selectOption(optionName);
     await expectFailedWrite('Save');
-    expect(screen.getByRole('radio', { name: optionName })).toBeChecked();
+    expect(isControlSelected('radio', optionName)).toBe(true);
   });
 
   it.each([

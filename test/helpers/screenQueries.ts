@@ -1,9 +1,19 @@
 import { screen, within } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+export function getControl(role, name) {
+  const isSelectableButton = Platform.OS === 'ios' && ['radio', 'tab'].includes(role);
+  return screen.getByRole(isSelectableButton ? 'button' : role, { name });
+}
+
+export function isControlSelected(role, name) {
+  const { checked, selected } = getControl(role, name).props.accessibilityState;
+  return checked ?? selected;
+}
 
 /** The ring is one accessibility element, so its visible text is hidden from default queries. */
 export function getRingText(text) {
@@ -25,9 +35,11 @@ export function getMarkerColor(buttonName) {
   return StyleSheet.flatten(marker.props.style).backgroundColor;
 }
 
+/** Omits the radios and tabs, which are selectable buttons on iOS. */
 export function getButtonNames(pattern) {
   return screen
     .queryAllByRole('button', { name: pattern })
+    .filter((button) => button.props.accessibilityState.selected === undefined)
     .map((button) => button.props.accessibilityLabel);
 }
 

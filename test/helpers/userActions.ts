@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getInstant, waitForIdle } from './appClock';
+import { getControl } from './screenQueries';
 
 async function pressControl(role, name) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => fireEvent.press(getControl(role, name)));
   await waitForIdle();
 }
 
@@ -11,6 +12,16 @@ export const pressButton = (name) => pressControl('button', name);
 export const selectOption = (name) => pressControl('radio', name);
 export const toggleSwitch = (name) => pressControl('switch', name);
 export const openTab = (name) => pressControl('tab', name);
+
+/** Taps with touch coordinates, always at the same position, as the two taps of a double tap do. */
+export async function tapInPlace(role, name) {
+  const control = getControl(role, name);
+  const event = { nativeEvent: { timestamp: performance.now(), pageX: 200, pageY: 600 } };
+  await act(async () =>
+    ['pressIn', 'pressOut', 'press'].forEach((type) => fireEvent(control, type, event)),
+  );
+  await waitForIdle();
+}
 
 export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

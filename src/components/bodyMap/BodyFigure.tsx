@@ -1,10 +1,11 @@
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import type { BodyView } from '../../data/pressurePoints';
 import { SILHOUETTES } from '../../data/silhouettes';
 import type { PointId, Severity } from '../../domain/records';
 import { useAppTheme } from '../../theme/theme';
+import { TapSurface } from '../common/TapSurface';
 import {
   FIGURE_SCALE,
   findNearestPoint,
@@ -57,11 +58,10 @@ interface BodyFigureProps {
   onPointPress(pointId: PointId): void;
 }
 
-/** The drawing is decorative, because every point also has a labelled button. */
 export function BodyFigure({ view, points, width, hasLeaderLines, onPointPress }: BodyFigureProps) {
   const { colors } = useAppTheme();
 
-  function handleRelease({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
+  function handlePress({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
     const point = findNearestPoint(points, { x: locationX, y: locationY }, width);
     if (point) onPointPress(point.id);
   }
@@ -73,13 +73,7 @@ export function BodyFigure({ view, points, width, hasLeaderLines, onPointPress }
   }
 
   return (
-    <View
-      aria-hidden
-      testID="body-figure"
-      style={styles.figure}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={handleRelease}
-    >
+    <TapSurface testID="body-figure" onPress={handlePress}>
       <Svg width={width} height={MAP_HEIGHT}>
         <G
           stroke={colors.outline}
@@ -101,11 +95,6 @@ export function BodyFigure({ view, points, width, hasLeaderLines, onPointPress }
           <PointDot key={point.id} severity={point.severity} {...getDotPosition(point, width)} />
         ))}
       </Svg>
-    </View>
+    </TapSurface>
   );
 }
-
-const styles = StyleSheet.create({
-  // `locationX` and `locationY` are relative to the touched view, so it must not be a shape.
-  figure: { pointerEvents: 'box-only' },
-});

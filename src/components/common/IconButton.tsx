@@ -11,6 +11,7 @@ interface IconButtonProps {
   color?: ColorName;
   iconColor?: ColorName;
   isRound?: boolean;
+  isRepeatable?: boolean;
   disabled?: boolean;
   onPress(): void;
 }

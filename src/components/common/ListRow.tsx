@@ -9,7 +9,7 @@ import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'style'> {
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'isSelected' | 'style'> {
   title: string;
   subtitle?: string;
   /** An emphasised line under the subtitle. */

@@ -24,7 +24,7 @@ interface ModalDialogProps {
 
 /**
  * Open while mounted. The native modal confines screen-reader focus, which Paper's Portal does not
- * do on Android. The backdrop ignores taps, so a double tap on the opening button cannot close it.
+ * do on Android. The backdrop ignores taps, so a missed button does not close the dialog.
  */
 export function ModalDialog({ title, children, actions, onDismiss }: ModalDialogProps) {
   const { colors, isReduceMotionEnabled } = useAppTheme();

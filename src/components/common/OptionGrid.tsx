@@ -59,7 +59,7 @@ export function OptionGrid<Value>({
           key={option.label}
           role="radio"
           aria-label={option.accessibleName ?? option.label}
-          aria-checked={option.value === value}
+          isSelected={option.value === value}
           color={option.value === value ? 'primary' : 'surfaceVariant'}
           style={[styles.option, { width: option.isFullWidth ? '100%' : columnWidth }]}
           onPress={() => onChange(option.value)}

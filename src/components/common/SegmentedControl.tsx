@@ -23,7 +23,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             key={option.label}
             role="radio"
             aria-label={option.accessibleName ?? option.label}
-            aria-checked={isSelected}
+            isSelected={isSelected}
             style={[styles.segment, !isLargeText && styles.equalWidth]}
             onPress={() => onChange(option.value)}
           >

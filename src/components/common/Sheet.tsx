@@ -1,15 +1,14 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, type ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../context/ServicesContext';
-import { isContactBounce } from '../../domain/doubleTap';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { IconButton } from './IconButton';
 import { ScrollArea } from './ScrollArea';
+import { TapSurface } from './TapSurface';
 import { ThemedText } from './ThemedText';
 
 interface SheetProps {
@@ -23,15 +22,9 @@ interface SheetProps {
 /** The content of a route that is presented over the previous one. */
 export function Sheet({ title, subtitle, children, footer, scrollRef }: SheetProps) {
   const { colors } = useAppTheme();
-  const { clock } = useServices();
   const { contentWidth, isLargeText, isShort } = useLayoutMetrics();
   const insets = useSafeAreaInsets();
   const closeSheet = useGoBack();
-  const [openedAt] = useState(clock.getNow);
-
-  function handleBackdropPress() {
-    if (!isContactBounce(openedAt, clock.getNow())) closeSheet();
-  }
 
   const header = (
     <View style={styles.header}>
@@ -57,12 +50,7 @@ export function Sheet({ title, subtitle, children, footer, scrollRef }: SheetPro
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={handleBackdropPress}
-      />
+      <TapSurface style={StyleSheet.absoluteFill} onPress={closeSheet} />
       <View
         role="dialog"
         aria-modal

@@ -26,7 +26,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       role="switch"
-      aria-checked={isOn}
+      isSelected={isOn}
       trailing={indicator}
       onPress={() => onChange(!isOn)}
       {...rowProps}

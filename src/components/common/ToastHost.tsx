@@ -10,7 +10,6 @@ import {
   ToastContext,
   type ToastController,
 } from '../../context/ToastContext';
-import { isContactBounce } from '../../domain/doubleTap';
 import { HEADER_HEIGHT } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { Toast } from './Toast';
@@ -22,13 +21,12 @@ type CurrentToast = ToastContent & { id: string };
 
 /** Shows one toast at a time, just below the focused header. */
 export function ToastHost({ children }: PropsWithChildren) {
-  const { accessibility, clock, device } = useServices();
+  const { accessibility, device } = useServices();
   const { isReduceMotionEnabled } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
   const [toast, setToast] = useState<CurrentToast | null>(null);
   const containerRef = useRef<ToastContainer>(null);
-  const lastActionAt = useRef(-Infinity);
 
   const controller = useMemo<ToastController>(
     () => ({
@@ -47,9 +45,6 @@ export function ToastHost({ children }: PropsWithChildren) {
   }, [toast]);
 
   function handleActionPress(action: ToastAction) {
-    // "Lift done" on a toast is replaced by "Undo", which a double tap must not reach.
-    if (isContactBounce(lastActionAt.current, clock.getNow())) return;
-    lastActionAt.current = clock.getNow();
     setToast(null);
     action.onPress?.();
   }

@@ -30,7 +30,7 @@ export function SeverityField({ label }: SeverityFieldProps) {
             <Card key={severity} hasPadding={false}>
               <SeverityRow
                 role="radio"
-                aria-checked={isSelected}
+                isSelected={isSelected}
                 severity={severity}
                 warning={isSelected ? getSeekCareMessage(severity) : undefined}
                 trailing={

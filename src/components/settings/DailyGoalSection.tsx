@@ -15,7 +15,11 @@ import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
-const STEP_BUTTON_COLORS = { color: 'primaryContainer', iconColor: 'primary' } as const;
+const STEP_BUTTON_PROPS = {
+  color: 'primaryContainer',
+  iconColor: 'primary',
+  isRepeatable: true,
+} as const;
 
 export function DailyGoalSection() {
   const navigation = useNavigation();
@@ -37,7 +41,7 @@ export function DailyGoalSection() {
             icon="remove"
             disabled={dailyGoal <= MIN_DAILY_GOAL}
             onPress={() => void save(stepDailyGoal(-1))}
-            {...STEP_BUTTON_COLORS}
+            {...STEP_BUTTON_PROPS}
           />
           <Touchable
             aria-label={`Daily goal ${dailyGoal}, type a number`}
@@ -51,7 +55,7 @@ export function DailyGoalSection() {
             icon="add"
             disabled={dailyGoal >= MAX_DAILY_GOAL}
             onPress={() => void save(stepDailyGoal(1))}
-            {...STEP_BUTTON_COLORS}
+            {...STEP_BUTTON_PROPS}
           />
         </View>
       </SplitRow>

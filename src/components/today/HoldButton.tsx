@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { cancelHold, startHold } from '../../state/slices/holdThunks';
-import { selectHold } from '../../state/slices/liftEntrySlice';
+import { startHold } from '../../state/slices/holdThunks';
+import { holdEnded, selectHold } from '../../state/slices/liftEntrySlice';
 import { selectSettings } from '../../state/slices/settingsSlice';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { formatHoldDuration } from '../../utils/formatDuration';
@@ -32,8 +32,7 @@ export function HoldButton() {
   const dispatch = useAppDispatch();
   const { holdDurationSeconds } = useAppSelector(selectSettings);
   const hold = useAppSelector(selectHold);
-  if (hold)
-    return <HoldTile label="Cancel" icon="close" onPress={() => void dispatch(cancelHold())} />;
+  if (hold) return <HoldTile label="Cancel" icon="close" onPress={() => dispatch(holdEnded())} />;
   if (!holdDurationSeconds) return null;
   return (
     <HoldTile

@@ -13,6 +13,7 @@ export function LiftButton() {
   const { isNarrow } = useLayoutMetrics();
   return (
     <Touchable
+      isRepeatable
       aria-label="Lift done"
       color="primary"
       style={styles.button}

@@ -4,10 +4,15 @@ import { getControl } from './preview';
 
 export type Step = (page: Page) => Promise<unknown>;
 
-/** Taps each of the controls in turn. */
+const TAP_INTERVAL_MS = 1000;
+
+/** Taps each of the controls in turn, far enough apart in page time not to be a double tap. */
 export function tapControls(...labels: string[]): Step {
   return async (page) => {
-    for (const label of labels) await getControl(page, label).tap();
+    for (const label of labels) {
+      await page.clock.fastForward(TAP_INTERVAL_MS);
+      await getControl(page, label).tap();
+    }
   };
 }
 

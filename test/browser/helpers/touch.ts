@@ -1,5 +1,7 @@
 import type { Locator } from '@playwright/test';
 
+import { waitForStableLayout } from './preview';
+
 const MOVE_STEP_COUNT = 10;
 
 export async function getBoundingBox(locator: Locator) {
@@ -25,4 +27,23 @@ export async function performTouch(locator: Locator, { deltaX = 0, durationMs = 
   await page.waitForTimeout(durationMs);
   await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await client.detach();
+}
+
+/**
+ * Taps `locator` at `widthFraction` of its width, then taps the same position 400 ms later. Page
+ * time is paused in between, so the gap does not depend on the speed of the machine.
+ */
+export async function performDoubleTap(locator: Locator, widthFraction = 0.5) {
+  const page = locator.page();
+  await locator.tap({ trial: true });
+  const box = await getBoundingBox(locator);
+  const tapPosition = () =>
+    page.touchscreen.tap(box.x + box.width * widthFraction, box.y + box.height / 2);
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await tapPosition();
+  for (let elapsedMs = 0; elapsedMs < 400; elapsedMs += 50) await page.clock.runFor(50);
+  await tapPosition();
+  await page.clock.resume();
+  await waitForStableLayout(page);
 }
