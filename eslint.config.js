@@ -1,8 +1,9 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const PURE_LAYER = '{domain,data,utils}';
 /** Top layer first. A layer may import only the layers after it. */
-const LAYERS = ['screens', 'components', 'hooks', 'context', 'state', 'services', 'domain'];
+const LAYERS = ['screens', 'components', 'hooks', 'context', 'state', 'services', PURE_LAYER];
 
 const DEVELOPMENT_IMPORTS = {
   group: ['**/dev/**', '**/test/**'],
@@ -10,7 +11,7 @@ const DEVELOPMENT_IMPORTS = {
 };
 const FRAMEWORK_IMPORTS = {
   regex: '^(react|@react|@reduxjs|expo|@expo)',
-  message: 'src/domain must not import React, Redux or Expo.',
+  message: `src/${PURE_LAYER} must not import React, Redux or Expo.`,
 };
 const BARREL_IMPORTS = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/figtree'].map(
   (name) => ({ name, message: 'Import by subpath, because Metro bundles the whole barrel file.' }),
@@ -35,7 +36,7 @@ function createLayerConfig(layer, layerIndex) {
     group: [`**/${higherLayer}/**`],
     message: `src/${layer} must not import src/${higherLayer}.`,
   }));
-  if (layer === 'domain') patterns.push(FRAMEWORK_IMPORTS);
+  if (layer === PURE_LAYER) patterns.push(FRAMEWORK_IMPORTS);
   return { files: [`src/${layer}/**`], rules: restrictImports(patterns) };
 }
 

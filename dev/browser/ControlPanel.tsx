@@ -10,7 +10,7 @@ import type { BrowserServices } from './services';
 
 import './controlPanel.css';
 
-const CLOCK_STEPS_MIN = [1, 10, 60, 1440];
+const CLOCK_STEPS_MINUTES = [1, 10, 60, 1440];
 const FONT_SCALES = ['1.3', '1.6', '2'];
 
 interface QuerySelectProps {
@@ -79,7 +79,7 @@ export function ControlPanel(props: ControlPanelProps) {
       <QuerySelect label="Text scale" parameter="fontScale" emptyLabel="1" values={FONT_SCALES} />
       <span>Clock: {format(clock.getNow(), 'EEE d MMM, HH:mm')}</span>
       <span className="clock-steps">
-        {CLOCK_STEPS_MIN.map((minutes) => (
+        {CLOCK_STEPS_MINUTES.map((minutes) => (
           <button key={minutes} onClick={() => advanceClock(minutes * MINUTE_MS)}>
             +{formatInterval(minutes)}
           </button>

@@ -28,7 +28,11 @@ export function createStandInServices({
     clock,
     keyValueStore: injectStorageFaults(keyValueStore, storageFaults),
     reminderScheduler: createFakeReminderScheduler(notificationCenter, clock, schedulerFaults),
-    accessibility: { announce: doNothing, getRecommendedTimeoutMs: async (timeoutMs) => timeoutMs },
+    accessibility: {
+      announce: doNothing,
+      moveFocus: doNothing,
+      getRecommendedTimeoutMs: async (timeoutMs) => timeoutMs,
+    },
     audio: { playChime: doNothing },
     haptics: { playAlert: doNothing, playConfirmation: doNothing },
     systemSettings: { openBatterySettings: doNothing, openNotificationSettings: doNothing },

@@ -16,7 +16,8 @@ export interface ToastContent {
 export interface ToastController {
   /** Announces `content` and shows it in place of the current toast. */
   showToast(content: ToastContent): void;
-  hideErrorToast(): void;
+  /** Closes the current toast if it is of `type`. */
+  hideToast(type: ToastContent['type']): void;
 }
 
 export const ToastContext = createContext<ToastController | null>(null);

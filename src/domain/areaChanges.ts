@@ -16,11 +16,12 @@ export interface AreaChange {
   fields?: Partial<SkinArea>;
   text?: string;
   severityChange?: AreaNote['severityChange'];
+  previousResolvedOn?: string;
 }
 
 export function applyAreaChange(
   { area, notes }: AreaRecord,
-  { fields, text = '', severityChange = null }: AreaChange,
+  { fields, text = '', severityChange = null, previousResolvedOn }: AreaChange,
   { now, createId }: ChangeContext,
 ): AreaRecord {
   const at = toIsoString(now);
@@ -28,7 +29,10 @@ export function applyAreaChange(
   return {
     area: { ...area, ...fields, updatedAt: at },
     notes: hasNote
-      ? [...notes, { id: createId(), areaId: area.id, at, text, severityChange }]
+      ? [
+          ...notes,
+          { id: createId(), areaId: area.id, at, text, severityChange, previousResolvedOn },
+        ]
       : notes,
   };
 }
@@ -58,6 +62,7 @@ export function getReopenChange({ resolvedOn }: SkinArea): AreaChange {
   if (!resolvedOn) return {};
   return {
     fields: { status: 'active', resolvedOn: null },
+    previousResolvedOn: resolvedOn,
     text: `Reopened. It had been resolved on ${formatFullDate(resolvedOn)}.`,
   };
 }

@@ -1,6 +1,7 @@
 import { type CycleInput, getNextDueAt, getPausedUntil } from './cycle';
-import { getUpcomingQuietWindow } from './quietHours';
+import { getUpcomingQuietWindow, isQuietTime } from './quietHours';
 import { getNextReminderAt } from './reminderTimes';
+import { SECOND_MS } from './time';
 
 /** `nextReminderAt` is null when the waking time is too short for any reminder. */
 export type Countdown =
@@ -17,9 +18,9 @@ export function getCountdown(input: CycleInput): Countdown {
     return { status: 'paused', endAt: pausedUntil, nextReminderAt };
   }
 
-  const window = getUpcomingQuietWindow(settings, now);
-  if (window && now >= window.startAt) {
-    return { status: 'quiet', endAt: window.endAt, nextReminderAt };
+  const quietWindow = getUpcomingQuietWindow(settings, now);
+  if (quietWindow && now >= quietWindow.startAt) {
+    return { status: 'quiet', endAt: quietWindow.endAt, nextReminderAt };
   }
 
   const dueAt = getNextDueAt(input);
@@ -28,9 +29,7 @@ export function getCountdown(input: CycleInput): Countdown {
     : { status: 'counting', dueAt, remainingMs: dueAt - now, nextReminderAt };
 }
 
-export function isLiftDue(countdown: Countdown): boolean {
-  return (
-    countdown.status === 'overdue' ||
-    (countdown.status === 'counting' && countdown.remainingMs === 0)
-  );
+/** The first second of quiet hours counts, so that a reminder just before them is still played. */
+export function isLiftDue(input: CycleInput): boolean {
+  return getNextDueAt(input) <= input.now && !isQuietTime(input.settings, input.now - SECOND_MS);
 }

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { endOfMinute } from 'date-fns/endOfMinute';
 
 import type { Period, Settings } from './records';
 import {
@@ -10,7 +11,7 @@ import {
   toIsoString,
 } from './time';
 
-export const OVERRIDE_OPTIONS_MIN = [60, 120, 240] as const;
+export const OVERRIDE_OPTIONS_MINUTES = [60, 120, 240] as const;
 const OVERRIDE_LEAD_TIME_MS = HOUR_MS;
 const MAX_DAYLIGHT_SAVING_SHIFT_MS = 2 * HOUR_MS;
 
@@ -77,13 +78,13 @@ function findQuietWindow(
   settings: Settings,
   instant: number,
   dayOffsets: number[],
-  isMatch: (window: QuietWindow) => boolean,
+  isMatch: (quietWindow: QuietWindow) => boolean,
 ): QuietWindow | null {
   if (!settings.quietEnabled) return null;
   const noon = setTimeOfDay(instant, '12:00');
   for (const dayOffset of dayOffsets) {
-    const window = getQuietWindow(settings, addDays(noon, dayOffset));
-    if (window.startAt < window.endAt && isMatch(window)) return window;
+    const quietWindow = getQuietWindow(settings, addDays(noon, dayOffset));
+    if (quietWindow.startAt < quietWindow.endAt && isMatch(quietWindow)) return quietWindow;
   }
   return null;
 }
@@ -107,22 +108,28 @@ export function getQuietHoursOverrideUntil(settings: Settings, now: number): num
 
 /** Returns true during quiet hours and in the hour before them. */
 export function canOverrideQuietHours(settings: Settings, now: number): boolean {
-  const window = getUpcomingQuietWindow(settings, now);
-  return window !== null && now >= window.startAt - OVERRIDE_LEAD_TIME_MS;
+  const quietWindow = getUpcomingQuietWindow(settings, now);
+  return quietWindow !== null && now >= quietWindow.startAt - OVERRIDE_LEAD_TIME_MS;
 }
 
-/** Returns an override of `durationMin` from `now`, ending no later than the upcoming window. */
+/**
+ * Returns an override of `durationMin` from `now`, ending no later than the upcoming window. It
+ * includes its last minute, so that a reminder exactly `durationMin` from `now` is delivered.
+ */
 export function createQuietHoursOverride(
   settings: Settings,
   durationMin: number,
   now: number,
 ): Period {
-  const window = getUpcomingQuietWindow({ ...settings, quietHoursOverride: null }, now);
-  const endAt = Math.min(now + durationMin * MINUTE_MS, window?.endAt ?? Infinity);
+  const quietWindow = getUpcomingQuietWindow({ ...settings, quietHoursOverride: null }, now);
+  const endAt = Math.min(
+    endOfMinute(now + durationMin * MINUTE_MS).getTime(),
+    quietWindow?.endAt ?? Infinity,
+  );
   return { startAt: toIsoString(now), endAt: toIsoString(endAt) };
 }
 
 export function isQuietTime(settings: Settings, instant: number): boolean {
-  const window = getUpcomingQuietWindow(settings, instant);
-  return window !== null && instant >= window.startAt;
+  const quietWindow = getUpcomingQuietWindow(settings, instant);
+  return quietWindow !== null && instant >= quietWindow.startAt;
 }

@@ -5,7 +5,7 @@ z.config({ jitless: true });
 
 export const MIN_DAILY_GOAL = 1;
 export const MAX_DAILY_GOAL = 200;
-export const INTERVAL_OPTIONS_MIN = [10, 15, 20, 30, 45, 60, 120] as const;
+export const INTERVAL_OPTIONS_MINUTES = [10, 15, 20, 30, 45, 60, 120] as const;
 export const HOLD_OPTIONS_SECONDS = [30, 60, 120, 180] as const;
 /** Ascending order. */
 export const SEVERITIES = ['watch', 'mild', 'moderate', 'severe'] as const;
@@ -40,7 +40,7 @@ export const severitySchema = z.enum(SEVERITIES);
 export const pointIdSchema = z.enum(POINT_IDS);
 
 export const settingsSchema = z.object({
-  intervalMin: z.literal(INTERVAL_OPTIONS_MIN),
+  intervalMin: z.literal(INTERVAL_OPTIONS_MINUTES),
   dailyGoal: z.int().min(MIN_DAILY_GOAL).max(MAX_DAILY_GOAL),
   isDailyGoalCustom: z.boolean(),
   quietEnabled: z.boolean(),
@@ -88,10 +88,9 @@ export const areaNoteSchema = z.object({
   at: dateTimeSchema,
   text: z.string(),
   severityChange: z.object({ from: severitySchema, to: severitySchema }).nullable(),
+  /** Present on the note that records a reopening. */
+  previousResolvedOn: dayKeySchema.optional(),
 });
-
-/** `notes` is in insertion order. */
-export const areaRecordSchema = z.object({ area: skinAreaSchema, notes: z.array(areaNoteSchema) });
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type Period = z.infer<typeof periodSchema>;
@@ -101,4 +100,9 @@ export type Severity = z.infer<typeof severitySchema>;
 export type PointId = z.infer<typeof pointIdSchema>;
 export type SkinArea = z.infer<typeof skinAreaSchema>;
 export type AreaNote = z.infer<typeof areaNoteSchema>;
-export type AreaRecord = z.infer<typeof areaRecordSchema>;
+
+export interface AreaRecord {
+  area: SkinArea;
+  /** In insertion order. */
+  notes: AreaNote[];
+}

@@ -19,12 +19,12 @@ interface Series {
 function listTimesOutsideQuietHours(settings: Settings, startAt: number, series: Series): number[] {
   const fireTimes: number[] = [];
   let fireAt = series.firstAt;
-  let window = getUpcomingQuietWindow(settings, startAt);
+  let quietWindow = getUpcomingQuietWindow(settings, startAt);
   let remainingWindowCount = MAX_QUIET_WINDOW_COUNT;
   while (fireTimes.length < series.count && remainingWindowCount > 0) {
-    if (window && fireAt >= window.startAt) {
-      fireAt = window.endAt + getIntervalMs(settings);
-      window = getUpcomingQuietWindow(settings, window.endAt);
+    if (quietWindow && fireAt >= quietWindow.startAt) {
+      fireAt = quietWindow.endAt + getIntervalMs(settings);
+      quietWindow = getUpcomingQuietWindow(settings, quietWindow.endAt);
       remainingWindowCount -= 1;
     } else {
       fireTimes.push(fireAt);

@@ -1,9 +1,11 @@
+import type { CycleInput } from './cycle';
 import { calculateDefaultDailyGoal } from './goal';
 import { createQuietHoursOverride, getWakingMinutes, isQuietTime } from './quietHours';
 import type { Period, Settings } from './records';
+import { getNextReminderAt } from './reminderTimes';
 import { getDayKey, MINUTE_MS, toIsoString } from './time';
 
-export const PAUSE_OPTIONS_MIN = [30, 60, 120, 240] as const;
+export const PAUSE_OPTIONS_MINUTES = [30, 60, 120, 240] as const;
 
 export type SettingsChanges = Partial<Settings>;
 
@@ -41,6 +43,7 @@ export function applySettingsChanges(
 ): Settings {
   const next = { ...settings, ...changes };
   if (next.intervalMin !== settings.intervalMin) next.cycleAnchor = toIsoString(now);
+  if (isQuietTime(settings, now) && !isQuietTime(next, now)) next.cycleAnchor = toIsoString(now);
   if (!next.isDailyGoalCustom) next.dailyGoal = calculateDefaultDailyGoal(next);
   if (!next.quietEnabled) next.quietHoursOverride = null;
   return next;
@@ -65,6 +68,15 @@ export function getQuietHoursOverrideChanges(
   return isQuietTime(settings, now)
     ? { quietHoursOverride, ...getResumeChanges(now) }
     : { quietHoursOverride };
+}
+
+/** Returns when an override of `durationMin` would end, and whether a reminder falls inside it. */
+export function previewQuietHoursOverride(input: CycleInput, durationMin: number) {
+  const { settings, now } = input;
+  const endAt = Date.parse(createQuietHoursOverride(settings, durationMin, now).endAt);
+  const changes = getQuietHoursOverrideChanges(settings, durationMin, now);
+  const nextReminderAt = getNextReminderAt({ ...input, settings: { ...settings, ...changes } });
+  return { endAt, hasReminder: nextReminderAt !== null && nextReminderAt <= endAt };
 }
 
 /** Returns the changes that discard timestamps left in the future by a clock that was set back. */

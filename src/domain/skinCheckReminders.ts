@@ -5,7 +5,7 @@ import { subtractFromTimeOfDay } from './time';
 export const SKIN_CHECK_SLOTS = ['morning', 'evening'] as const;
 export type SkinCheckSlot = (typeof SKIN_CHECK_SLOTS)[number];
 
-const EVENING_LEAD_TIME_MIN = 15;
+const EVENING_LEAD_TIME_MINUTES = 15;
 
 /**
  * Returns the time of day at which the reminder for `slot` fires. A time inside quiet hours moves
@@ -14,7 +14,10 @@ const EVENING_LEAD_TIME_MIN = 15;
 export function getSkinCheckReminderTime(settings: Settings, slot: SkinCheckSlot): string {
   const selectedTime = settings[`${slot}CheckTime`];
   if (!isQuietTimeOfDay(settings, selectedTime)) return selectedTime;
-  const timeBeforeQuietHours = subtractFromTimeOfDay(settings.quietStart, EVENING_LEAD_TIME_MIN);
+  const timeBeforeQuietHours = subtractFromTimeOfDay(
+    settings.quietStart,
+    EVENING_LEAD_TIME_MINUTES,
+  );
   return slot === 'evening' && !isQuietTimeOfDay(settings, timeBeforeQuietHours)
     ? timeBeforeQuietHours
     : settings.quietEnd;

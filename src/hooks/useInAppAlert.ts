@@ -1,26 +1,21 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { useToast } from '../context/ToastContext';
-import { isLiftDue } from '../domain/countdown';
+import { REMINDER_MESSAGE } from '../data/messages';
 import { useAppSelector, useAppStore } from '../state/hooks';
+import { deliverReminder } from '../state/slices/alertThunks';
 import { selectIsForeground } from '../state/slices/appSlice';
-import { selectCountdown, selectNextReminderAt } from '../state/slices/countdownSelectors';
+import { selectIsLiftDue, selectNextReminderAt } from '../state/slices/countdownSelectors';
 import { selectHold } from '../state/slices/liftEntrySlice';
-import { logLift } from '../state/slices/liftsThunks';
-import { deliverReminder, rescheduleReminders } from '../state/slices/remindersThunks';
+import { rescheduleReminders } from '../state/slices/remindersThunks';
 import { useClockSelector } from './useClockSelector';
-import { useSave } from './useSave';
-
-const REMINDER_MESSAGE = 'Time for a pressure relief lift';
-const REMINDER_TOAST_TIMEOUT_MS = 30_000;
+import { useReminderToast } from './useReminderToast';
 
 /** Alerts once for each reminder that falls due while the app is open, or after a hold ends. */
 export function useInAppAlert(isTodayFocused: boolean): void {
   const { accessibility, clock, reminderScheduler } = useServices();
   const store = useAppStore();
-  const save = useSave();
-  const { showToast } = useToast();
+  const showReminderToast = useReminderToast(isTodayFocused);
   const isForeground = useAppSelector(selectIsForeground);
   const isHolding = useAppSelector(selectHold) !== null;
   const nextReminderAt = useClockSelector(selectNextReminderAt);
@@ -33,19 +28,11 @@ export function useInAppAlert(isTodayFocused: boolean): void {
   }, [isForeground, reminderScheduler]);
 
   const alertIfDue = useEffectEvent(() => {
-    if (!isLiftDue(selectCountdown(store.getState(), clock.getNow()))) return;
+    if (!selectIsLiftDue(store.getState(), clock.getNow())) return;
     void store.dispatch(deliverReminder());
     if (!isForeground) return;
-    if (isTodayFocused) {
-      accessibility.announce(`Lift overdue. ${REMINDER_MESSAGE}`);
-      return;
-    }
-    showToast({
-      type: 'reminder',
-      message: REMINDER_MESSAGE,
-      timeoutMs: REMINDER_TOAST_TIMEOUT_MS,
-      actions: [{ label: 'Not now' }, { label: 'Lift done', onPress: () => void save(logLift()) }],
-    });
+    if (isTodayFocused) accessibility.announce(`Lift overdue. ${REMINDER_MESSAGE}`);
+    else showReminderToast();
   });
 
   useEffect(() => {

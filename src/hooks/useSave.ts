@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { SAVE_FAILURE_MESSAGE } from '../data/messages';
 import { useAppDispatch } from '../state/hooks';
 import type { AppThunk } from '../state/store';
 
@@ -14,19 +15,19 @@ type SaveResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 export function useSave() {
   const { accessibility } = useServices();
   const dispatch = useAppDispatch();
-  const { hideErrorToast, showToast } = useToast();
+  const { hideToast, showToast } = useToast();
   return useCallback(
     async <Value>(thunk: AppThunk<Value>, announcement?: string): Promise<SaveResult<Value>> => {
-      hideErrorToast();
+      hideToast('error');
       try {
         const value = await dispatch(thunk);
         if (announcement) accessibility.announce(announcement);
         return { isSaved: true, value };
       } catch {
-        showToast({ type: 'error', message: "Couldn't save, try again" });
+        showToast({ type: 'error', message: SAVE_FAILURE_MESSAGE });
         return { isSaved: false };
       }
     },
-    [accessibility, dispatch, hideErrorToast, showToast],
+    [accessibility, dispatch, hideToast, showToast],
   );
 }

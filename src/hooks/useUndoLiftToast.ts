@@ -12,7 +12,7 @@ import { useSave } from './useSave';
 
 const UNDO_TIMEOUT_MS = 5000;
 
-/** Offers Undo for each lift logged in the foreground, by button, hold or notification. */
+/** Offers Undo for each lift just logged, by button, hold or notification. */
 export function useUndoLiftToast(): void {
   const { clock } = useServices();
   const navigation = useNavigation();
@@ -22,20 +22,20 @@ export function useUndoLiftToast(): void {
   const lastLoggedLift = useAppSelector(selectLastLoggedLift);
 
   const showUndoToast = useEffectEvent(({ lift, savedAt }: LoggedLift) => {
-    // On Android the screens can mount long after the background task logged the lift.
-    if (!isForeground || clock.getNow() - savedAt > UNDO_TIMEOUT_MS) return;
+    // On Android the app can open long after the background task logged the lift.
+    if (clock.getNow() - savedAt > UNDO_TIMEOUT_MS) return;
     showToast({
       type: 'success',
       message: 'Lift logged',
       timeoutMs: UNDO_TIMEOUT_MS,
       actions: [
         { label: 'Add note', onPress: () => navigation.navigate('LiftNote', { lift }) },
-        { label: 'Undo', onPress: () => void save(deleteLift(lift)) },
+        { label: 'Undo', onPress: () => void save(deleteLift(lift), 'Lift removed') },
       ],
     });
   });
 
   useEffect(() => {
-    if (lastLoggedLift) showUndoToast(lastLoggedLift);
-  }, [lastLoggedLift]);
+    if (isForeground && lastLoggedLift) showUndoToast(lastLoggedLift);
+  }, [isForeground, lastLoggedLift]);
 }

@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, useIsFocused, useRoute } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 
 import { useClockCorrection } from '../hooks/useClockCorrection';
 import { useHoldTimer } from '../hooks/useHoldTimer';
@@ -7,10 +7,13 @@ import { useRequestedTab } from '../hooks/useRequestedTab';
 import { useTimeZoneReload } from '../hooks/useTimeZoneReload';
 import { useUndoLiftToast } from '../hooks/useUndoLiftToast';
 
+interface AppEffectsProps {
+  isTodaySelected: boolean;
+}
+
 /** Runs the effects that apply on every screen. It renders nothing, so its updates are cheap. */
-export function AppEffects() {
-  const tabName = getFocusedRouteNameFromRoute(useRoute()) ?? 'Today';
-  const isTodayFocused = useIsFocused() && tabName === 'Today';
+export function AppEffects({ isTodaySelected }: AppEffectsProps) {
+  const isTodayFocused = useIsFocused() && isTodaySelected;
   useClockCorrection();
   useHoldTimer();
   useInAppAlert(isTodayFocused);

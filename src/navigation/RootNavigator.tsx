@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 import { AreaCorrectionScreen } from '../screens/AreaCorrectionScreen';
 import { AreaDetailScreen } from '../screens/AreaDetailScreen';
 import { AreaFormScreen } from '../screens/AreaFormScreen';
@@ -19,6 +20,7 @@ import { QuietHoursOverrideScreen } from '../screens/QuietHoursOverrideScreen';
 import { ReadErrorScreen } from '../screens/ReadErrorScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { SeverityGuideScreen } from '../screens/SeverityGuideScreen';
+import { SkinCheckScreen } from '../screens/SkinCheckScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { UpdateRequiredScreen } from '../screens/UpdateRequiredScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -65,6 +67,7 @@ const ROUTES_BY_PHASE = {
         <Stack.Screen name="Pause" component={PauseScreen} />
         <Stack.Screen name="Point" component={PointScreen} />
         <Stack.Screen name="QuietHoursOverride" component={QuietHoursOverrideScreen} />
+        <Stack.Screen name="SkinCheck" component={SkinCheckScreen} />
       </Stack.Group>
     </>
   ),
@@ -79,6 +82,7 @@ function selectPhase(state: RootState) {
 
 export function RootNavigator() {
   const { device } = useServices();
+  const { hideToast } = useToast();
   const { colors, dark, isReduceMotionEnabled } = useAppTheme();
   const phase = useAppSelector(selectPhase);
   // The splash screen stays up until the first route has rendered.
@@ -90,6 +94,8 @@ export function RootNavigator() {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
+      // On another screen, Undo would cover a control that the user means to press.
+      onStateChange={() => hideToast('success')}
       onReady={device.hideSplashScreen}
     >
       <Stack.Navigator screenOptions={getScreenOptions(isReduceMotionEnabled)}>

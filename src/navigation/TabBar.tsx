@@ -25,6 +25,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
   };
+
+  function handleTabPress(routeName: string) {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName, undefined, { merge: true });
+  }
+
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
       {TABS.map(({ routeName, label, icon }) => {
@@ -37,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-label={label}
             isSelected={isFocused}
             style={styles.tab}
-            onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
+            onPress={() => handleTabPress(routeName)}
           >
             <Icon name={isFocused ? icon : `${icon}-outline`} color={color} size={27} />
             <ThemedText

@@ -12,17 +12,20 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
-    <>
-      <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false }}
-      >
-        <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="BodyMap" component={BodyMapScreen} />
-        <Tab.Screen name="History" component={HistoryScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
-      </Tab.Navigator>
-      <AppEffects />
-    </>
+    <Tab.Navigator
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <AppEffects isTodaySelected={state.routeNames[state.index] === 'Today'} />
+        </>
+      )}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="BodyMap" component={BodyMapScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
   );
 }

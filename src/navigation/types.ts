@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { BodyView } from '../data/pressurePoints';
-import type { LiftEvent, PointId } from '../domain/records';
+import type { LiftEvent, PointId, SkinCheck } from '../domain/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -28,6 +28,7 @@ export type RootStackParamList = {
   Point: { pointId: PointId };
   QuietHoursOverride: undefined;
   SeverityGuide: undefined;
+  SkinCheck: { check: SkinCheck };
   Summary: undefined;
   ReadError: undefined;
   Recovery: undefined;

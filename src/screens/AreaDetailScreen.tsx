@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { DeleteAreaDialog, ResolveAreaDialog } from '../components/areaDetail/AreaDialogs';
+import { AreaEditButtons } from '../components/areaDetail/AreaEditButtons';
 import { AreaStatusButton } from '../components/areaDetail/AreaStatusButton';
 import { AreaStatusCard } from '../components/areaDetail/AreaStatusCard';
 import { AreaTimeline } from '../components/areaDetail/AreaTimeline';
 import { Button } from '../components/common/Button';
-import { ButtonRow } from '../components/common/ButtonRow';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
@@ -44,20 +44,7 @@ export function AreaDetailScreen({ navigation, route }: RootScreenProps<'AreaDet
       }
     >
       <AreaStatusCard area={area} />
-      <ButtonRow
-        buttons={[
-          {
-            label: 'Add note',
-            icon: 'create-outline',
-            onPress: () => navigation.navigate('AreaNote', { areaId }),
-          },
-          {
-            label: 'Change severity',
-            icon: 'swap-vertical',
-            onPress: () => navigation.navigate('AreaSeverity', { areaId }),
-          },
-        ]}
-      />
+      <AreaEditButtons area={area} />
       <SectionHeader title="Notes" />
       <AreaTimeline record={record} />
       <RowGroup>

@@ -9,7 +9,7 @@ import { useTodayKey } from '../hooks/useClockSelector';
 import { useSaveAndGoBack } from '../hooks/useSaveAndGoBack';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 import type { RootScreenProps } from '../navigation/types';
-import { deleteLift } from '../state/slices/liftsThunks';
+import { deleteLiftFromHistory } from '../state/slices/liftsThunks';
 import { formatRelativeDate } from '../utils/formatDate';
 
 export function LiftActionsScreen({ navigation, route }: RootScreenProps<'LiftActions'>) {
@@ -52,7 +52,7 @@ export function LiftActionsScreen({ navigation, route }: RootScreenProps<'LiftAc
           title="Delete this lift?"
           message={`The lift at ${time} is removed from your history.`}
           confirmLabel="Delete"
-          onConfirm={() => saveAndGoBack(deleteLift(lift), 'Lift deleted')}
+          onConfirm={() => saveAndGoBack(deleteLiftFromHistory(lift), 'Lift deleted')}
           onClose={() => setIsConfirming(false)}
         />
       )}

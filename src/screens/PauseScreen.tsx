@@ -1,22 +1,18 @@
 import { Footnote } from '../components/common/Footnote';
+import { RowGroup } from '../components/common/RowGroup';
 import { Sheet } from '../components/common/Sheet';
-import { DurationOptions } from '../components/today/DurationOptions';
-import { PAUSE_OPTIONS_MIN } from '../domain/settings';
-import { MINUTE_MS } from '../domain/time';
-import { useSaveAndGoBack } from '../hooks/useSaveAndGoBack';
-import { pauseReminders } from '../state/slices/settingsThunks';
+import { PauseOption } from '../components/today/PauseOption';
+import { PAUSE_OPTIONS_MINUTES } from '../domain/settings';
 
 export function PauseScreen() {
-  const saveAndGoBack = useSaveAndGoBack();
   return (
     <Sheet title="Pause reminders">
       <Footnote>For time out of your chair. Reminders start again by themselves.</Footnote>
-      <DurationOptions
-        icon="pause"
-        durationsMin={PAUSE_OPTIONS_MIN}
-        getEndAt={(durationMin, now) => now + durationMin * MINUTE_MS}
-        onSelect={(durationMin) => saveAndGoBack(pauseReminders(durationMin), 'Reminders paused')}
-      />
+      <RowGroup>
+        {PAUSE_OPTIONS_MINUTES.map((durationMin) => (
+          <PauseOption key={durationMin} durationMin={durationMin} />
+        ))}
+      </RowGroup>
     </Sheet>
   );
 }

@@ -1,18 +1,16 @@
 import { Button } from '../components/common/Button';
 import { Footnote } from '../components/common/Footnote';
+import { RowGroup } from '../components/common/RowGroup';
 import { Sheet } from '../components/common/Sheet';
-import { DurationOptions } from '../components/today/DurationOptions';
-import { createQuietHoursOverride, OVERRIDE_OPTIONS_MIN } from '../domain/quietHours';
+import { QuietHoursOverrideOption } from '../components/today/QuietHoursOverrideOption';
+import { OVERRIDE_OPTIONS_MINUTES } from '../domain/quietHours';
 import { useClockSelector } from '../hooks/useClockSelector';
 import { useSaveAndGoBack } from '../hooks/useSaveAndGoBack';
-import { useAppSelector } from '../state/hooks';
 import { selectQuietHoursOverrideUntil } from '../state/slices/countdownSelectors';
-import { selectSettings } from '../state/slices/settingsSlice';
-import { overrideQuietHours, updateSettings } from '../state/slices/settingsThunks';
+import { updateSettings } from '../state/slices/settingsThunks';
 
 export function QuietHoursOverrideScreen() {
   const saveAndGoBack = useSaveAndGoBack();
-  const settings = useAppSelector(selectSettings);
   const isOverridden = useClockSelector(selectQuietHoursOverrideUntil) !== null;
   const cancelOverride = () =>
     saveAndGoBack(updateSettings({ quietHoursOverride: null }), 'Quiet hours restored');
@@ -26,16 +24,11 @@ export function QuietHoursOverrideScreen() {
       }
     >
       <Footnote>Keep reminders going from now. Your saved quiet hours stay as they are.</Footnote>
-      <DurationOptions
-        icon="cloudy-night"
-        durationsMin={OVERRIDE_OPTIONS_MIN}
-        getEndAt={(durationMin, now) =>
-          Date.parse(createQuietHoursOverride(settings, durationMin, now).endAt)
-        }
-        onSelect={(durationMin) =>
-          saveAndGoBack(overrideQuietHours(durationMin), 'Reminders keep going')
-        }
-      />
+      <RowGroup>
+        {OVERRIDE_OPTIONS_MINUTES.map((durationMin) => (
+          <QuietHoursOverrideOption key={durationMin} durationMin={durationMin} />
+        ))}
+      </RowGroup>
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ function describeSubject(subject: ValueSubject, todayKey: string): string {
       return subject.pointId ? `Skin area: ${getPointName(subject.pointId)}` : 'A skin area';
     case 'lifts':
     case 'skinChecks': {
-      const date = formatDate(getLocalDayKeys(subject.utcDay).main, todayKey, 'd MMMM');
+      const date = formatDate(getLocalDayKeys(subject.utcDay).middle, todayKey, 'd MMMM');
       return `${COLLECTION_LABELS[subject.type]} on ${date}`;
     }
   }

@@ -1,4 +1,5 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, RefObject } from 'react';
+import type { View } from 'react-native';
 
 import type { ReminderScheduler } from './reminders/types';
 
@@ -35,7 +36,9 @@ export interface SystemSettings {
 
 export interface AccessibilityService {
   announce(message: string): void;
-  /** Returns `timeoutMs`, extended by the user's "time to take action" setting. */
+  /** Moves screen-reader focus to the view in `viewRef`. */
+  moveFocus(viewRef: RefObject<View | null>): void;
+  /** Returns `timeoutMs`, extended for a screen reader or the "time to take action" setting. */
   getRecommendedTimeoutMs(timeoutMs: number): Promise<number>;
 }
 

@@ -57,6 +57,8 @@ export function listFailedPartitions(
   set: PartitionSet<unknown>,
 ): FailedPartition[] {
   return Object.entries(set.partitions).flatMap(([utcDay, { status }]) =>
-    status === 'valid' ? [] : { collection, utcDay, dayKey: getLocalDayKeys(utcDay).main, status },
+    status === 'valid'
+      ? []
+      : { collection, utcDay, dayKey: getLocalDayKeys(utcDay).middle, status },
   );
 }

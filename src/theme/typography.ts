@@ -33,3 +33,11 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Body text at the largest iOS setting, which is 357%. */
+const MAX_FONT_SIZE = 61;
+
+/** Above 200%, headings stop growing at `MAX_FONT_SIZE`, so that their words still fit a line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(2, MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+}

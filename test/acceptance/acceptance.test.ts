@@ -26,7 +26,7 @@ import {
   toggleSwitch,
 } from '../helpers/userActions';
 
-describe('1. fresh install', () => {
+describe('fresh install', () => {
   beforeEach(async () => {
     await renderApp({ entries: {} });
     await pressButton('I understand');
@@ -49,7 +49,7 @@ describe('1. fresh install', () => {
   });
 });
 
-describe('2. interval change', () => {
+describe('interval change', () => {
   let app;
   beforeEach(async () => {
     app = await renderApp({
@@ -73,7 +73,7 @@ describe('2. interval change', () => {
   });
 });
 
-describe('3. overdue', () => {
+describe('overdue', () => {
   it('shows a red, pulsing ring that counts up', async () => {
     await renderApp({ settings: { intervalMin: 10 } });
     await setClock('10:10:07');
@@ -89,7 +89,7 @@ describe('3. overdue', () => {
   });
 });
 
-describe('4. log a lift', () => {
+describe('log a lift', () => {
   beforeEach(async () => {
     await renderApp({ installedAt: '09:45' });
     await pressButton('Lift done');
@@ -106,7 +106,7 @@ describe('4. log a lift', () => {
   });
 });
 
-describe('5. undo', () => {
+describe('undo', () => {
   beforeEach(async () => {
     await renderApp({ installedAt: '09:00', lifts: [createLift(getInstant('09:45'))] });
     await pressButton('Lift done');
@@ -128,7 +128,7 @@ describe('5. undo', () => {
   });
 });
 
-describe('6. quiet hours', () => {
+describe('quiet hours', () => {
   let app;
   beforeEach(async () => {
     app = await renderApp({
@@ -156,7 +156,7 @@ describe('6. quiet hours', () => {
   });
 });
 
-describe('7. new area', () => {
+describe('new area', () => {
   beforeEach(async () => {
     await renderApp();
     await logArea('Sacrum', 'Mild');
@@ -172,7 +172,7 @@ describe('7. new area', () => {
   });
 });
 
-describe('8. highest severity', () => {
+describe('highest severity', () => {
   beforeEach(async () => {
     await renderApp({ areas: [createAreaHistory(getInstant('08:00'), { severity: 'mild' })] });
     await logArea('Left heel', 'Severe');
@@ -195,7 +195,7 @@ describe('8. highest severity', () => {
   });
 });
 
-describe('9. days open', () => {
+describe('days open', () => {
   beforeEach(async () => {
     await renderApp();
     await openAreaForm('Sacrum');
@@ -216,7 +216,7 @@ describe('9. days open', () => {
   });
 });
 
-describe('10. weekly chart', () => {
+describe('weekly chart', () => {
   beforeEach(async () => {
     await renderApp({ now: '2027-01-07T09:00' });
     for (const time of ['2027-01-07T10:00', '2027-01-07T11:00', '08:00', '08:30', '09:00']) {
@@ -249,7 +249,7 @@ describe('10. weekly chart', () => {
   });
 });
 
-describe('11. offline', () => {
+describe('offline', () => {
   const networkApis = {
     fetch: global.fetch,
     XMLHttpRequest: global.XMLHttpRequest,
@@ -288,7 +288,7 @@ describe('11. offline', () => {
   });
 });
 
-describe('12. delete all data', () => {
+describe('delete all data', () => {
   let app;
   beforeEach(async () => {
     app = await renderApp({
@@ -307,11 +307,15 @@ describe('12. delete all data', () => {
     expect(app.entries).toEqual({});
   });
 
-  it('empties both lists', async () => {
+  it('empties the lift log', async () => {
     await pressButton('I understand');
     await openTab('History');
     expect(screen.getByText('No lifts yet')).toBeOnTheScreen();
-    await selectOption('Skin');
+  });
+
+  it('empties the Skin list', async () => {
+    await pressButton('I understand');
+    await openSkinLog();
     expect(screen.getByText('No skin areas yet')).toBeOnTheScreen();
   });
 

@@ -91,17 +91,17 @@ test('reports a switch without a state', async ({ page }) => {
   expect(await findAriaViolations(page)).toEqual([expect.stringContaining('aria-required-attr')]);
 });
 
-test('reports a request to another origin', async ({ page, pageProblems }) => {
+test('reports a request to another origin', async ({ page, pageErrors }) => {
   const url = 'http://analytics.invalid/event';
   // The route answers inside the browser, so nothing is sent.
   await page.route(url, (route) => route.fulfill({ body: '' }));
   await page.evaluate(async (target) => void (await fetch(target, { mode: 'no-cors' })), url);
-  expect(pageProblems.splice(0)).toEqual([`Cross-origin request: ${url}`]);
+  expect(pageErrors.splice(0)).toEqual([`Cross-origin request: ${url}`]);
 });
 
-test('reports an uncaught error', async ({ page, pageProblems }) => {
+test('reports an uncaught error', async ({ page, pageErrors }) => {
   const errorEvent = page.waitForEvent('pageerror');
   await page.evaluate(() => reportError(new Error('Injected error')));
   await errorEvent;
-  expect(pageProblems.splice(0)).toEqual(['Page error: Injected error']);
+  expect(pageErrors.splice(0)).toEqual(['Page error: Injected error']);
 });

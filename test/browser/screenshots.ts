@@ -8,7 +8,7 @@ import { openState } from './states/screenState';
 
 const OUTPUT_PATH = path.join(__dirname, '../../docs/images/screenshots.png');
 const MAX_OUTPUT_BYTES = 500_000;
-const PHONES = [
+const SCREENSHOTS = [
   { stateName: 'today', colorScheme: 'light' },
   { stateName: 'body map', colorScheme: 'light' },
   { stateName: 'area form', colorScheme: 'light' },
@@ -21,7 +21,7 @@ const STRIP_CSS = `
 
 test("writes the README's strip of screenshots", async ({ context, page }) => {
   const images: string[] = [];
-  for (const { stateName, colorScheme } of PHONES) {
+  for (const { stateName, colorScheme } of SCREENSHOTS) {
     await openState(page, SCREEN_STATES[stateName]);
     await setColorScheme(page, colorScheme);
     await expect(page.locator('[data-paper-ripple]')).toHaveCount(0);

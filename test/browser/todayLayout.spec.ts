@@ -6,7 +6,7 @@ import { getBoundingBox } from './helpers/touch';
 import { openState } from './states/screenState';
 import { TODAY_STATES } from './states/today';
 
-const WHOLE = { ratio: 0.99 };
+const FULL_VISIBILITY = { ratio: 0.99 };
 
 for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
   for (const fontScale of FONT_SCALES) {
@@ -15,13 +15,13 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
 
       test('shows "2:00:00" and "Lift done" whole without scrolling', async ({ page }) => {
         await openState(page, TODAY_STATES['today with the longest content'], fontScale);
-        await expect(page.getByText('2:00:00')).toBeInViewport(WHOLE);
-        await expect(getControl(page, 'Lift done')).toBeInViewport(WHOLE);
+        await expect(page.getByText('2:00:00')).toBeInViewport(FULL_VISIBILITY);
+        await expect(getControl(page, 'Lift done')).toBeInViewport(FULL_VISIBILITY);
       });
 
       test('shows the whole ring beside a banner and a badge', async ({ page }) => {
         await openState(page, TODAY_STATES['banner for denied permission'], fontScale);
-        await expect(page.getByTestId('ring-arc')).toBeInViewport(WHOLE);
+        await expect(page.getByTestId('ring-arc')).toBeInViewport(FULL_VISIBILITY);
       });
 
       test('keeps the undo toast clear of "Lift done"', async ({ page }) => {

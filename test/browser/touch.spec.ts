@@ -11,7 +11,7 @@ import {
 import { tapControls } from './helpers/steps';
 import { getBoundingBox, performDoubleTap, performTouch } from './helpers/touch';
 
-const LINGERING_PRESS = { durationMs: 1500, deltaX: 5 };
+const LONG_PRESS = { durationMs: 1500, deltaX: 5 };
 const MILD_DOT_SELECTOR = 'circle[fill="#F5923E"]';
 
 test.beforeEach(({ page }) => openScenario(page, 'typical'));
@@ -51,12 +51,12 @@ test("opens a lift's actions once for a swipe on its row", async ({ page }) => {
 });
 
 test('switches tab for a press of 1500 ms', async ({ page }) => {
-  await performTouch(getControl(page, 'Settings'), LINGERING_PRESS);
+  await performTouch(getControl(page, 'Settings'), LONG_PRESS);
   await expect(getControl(page, 'Settings')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('logs one lift for a press of 1500 ms on "Lift done"', async ({ page }) => {
-  await performTouch(getControl(page, 'Lift done'), LINGERING_PRESS);
+  await performTouch(getControl(page, 'Lift done'), LONG_PRESS);
   await expect(getControl(page, '19 of 30 lifts today')).toBeVisible();
 });
 

@@ -49,6 +49,14 @@ describe('applySettingsChanges', () => {
     expect(applySettingsChanges(createSettings(), changes, NOW).dailyGoal).toBe(expectedGoal);
   });
 
+  it.each([{ quietEnabled: false }, { quietEnd: '05:00' }])(
+    'moves cycleAnchor when %j ends the current quiet hours',
+    (changes) => {
+      const { cycleAnchor } = applySettingsChanges(createSettings(), changes, getInstant('05:40'));
+      expect(cycleAnchor).toBe('2027-01-08T05:40:00.000Z');
+    },
+  );
+
   it('keeps a custom goal', () => {
     const settings = createSettings({ dailyGoal: 12, isDailyGoalCustom: true });
     expect(applySettingsChanges(settings, { intervalMin: 10 }, NOW).dailyGoal).toBe(12);
@@ -79,7 +87,7 @@ describe('getQuietHoursOverrideChanges', () => {
   });
 
   it('starts the countdown from now during quiet hours', () => {
-    expect(listTimesAfterOverride('23:05', 120)).toEqual(['23:35', '00:05', '00:35', '07:30']);
+    expect(listTimesAfterOverride('23:05', 120)).toEqual(['23:35', '00:05', '00:35', '01:05']);
   });
 
   it('ends a pause during quiet hours', () => {

@@ -108,6 +108,13 @@ describe('with several areas on one point', () => {
   });
 });
 
+it("moves screen-reader focus to the point sheet's title", async () => {
+  const app = await renderApp();
+  await openTab('Body Map');
+  await pressButton('Tailbone');
+  expect(app.accessibility.moveFocus.mock.lastCall[0].current.props.role).toBe('heading');
+});
+
 it('gives the clinical term in the point sheet', async () => {
   await renderBodyMap();
   await pressButton('Left sit bone');

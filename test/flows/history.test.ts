@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
-import { createAreaHistory, createLift } from '../../dev/scenarios/records';
-import { getResolveChange } from '../../src/domain/areaChanges';
+import { createAreaHistory, createLift, createResolveChange } from '../../dev/scenarios/records';
+import { DAY_MS } from '../../src/domain/time';
 import { getInstant, setClock, waitForIdle } from '../helpers/appClock';
 import { renderApp } from '../helpers/renderApp';
 import {
@@ -19,7 +20,6 @@ import {
   selectOption,
 } from '../helpers/userActions';
 
-const DAY_MS = 86_400_000;
 const LIFT_ROW = /^\d\d:\d\d/;
 
 async function renderHistory(options) {
@@ -51,6 +51,13 @@ it.each([
   await requestPage();
   await waitForIdle();
   expect(screen.getByTestId('history-list').props.data.at(-1).dayKey).toBe('2026-12-26');
+});
+
+it('scrolls to the top when its tab is pressed again', async () => {
+  await renderHistory();
+  ScrollView.prototype.getScrollResponder.mockReturnThis();
+  await openTab('History');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: false });
 });
 
 describe('lift row', () => {
@@ -116,7 +123,7 @@ describe('Add an earlier lift', () => {
     expect(getButtonNames(LIFT_ROW)).toEqual(['18:15, At physio']);
   });
 
-  it('refuses a future time', async () => {
+  it('rejects a future time', async () => {
     await pickDateTime('Time', '10:01');
     await pressButton('Save');
     expect(screen.getByText("The time can't be in the future")).toBeOnTheScreen();
@@ -131,7 +138,7 @@ describe('Add an earlier lift', () => {
 
 it('lists active areas worst first, then resolved areas latest first', async () => {
   const openedAt = getInstant('2027-01-01T08:00');
-  const resolveAt = (time) => [{ at: getInstant(time), ...getResolveChange(getInstant(time)) }];
+  const resolveAt = (time) => [createResolveChange(getInstant(time))];
   await renderApp({
     areas: [
       createAreaHistory(openedAt, { pointId: 'knee-left' }, resolveAt('2027-01-02T08:00')),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock, setClock } from '../helpers/appClock';
+import { advanceClock, setClock, waitForIdle } from '../helpers/appClock';
 import { renderApp, resumeAppAt, setAppState } from '../helpers/renderApp';
 import { openTab, pressButton } from '../helpers/userActions';
 
@@ -88,9 +88,28 @@ describe('on another tab', () => {
     expect(screen.getByText(REMINDER_MESSAGE)).toBeOnTheScreen();
   });
 
+  it('closes the toast on Today', async () => {
+    await openTab('Today');
+    expect(screen.queryByText(REMINDER_MESSAGE)).toBeNull();
+  });
+
   it('logs a lift from the toast', async () => {
     await pressButton('Lift done');
     await openTab('Today');
     expect(screen.getByText('1 of 30 lifts today')).toBeOnTheScreen();
   });
+});
+
+it('shows the toast on a return to another tab when a reminder fell due in the background', async () => {
+  await renderApp();
+  await openTab('Settings');
+  await resumeAppAt('10:35');
+  await waitForIdle();
+  expect(screen.getByText(REMINDER_MESSAGE)).toBeOnTheScreen();
+});
+
+it('plays a reminder that is due just before quiet hours start', async () => {
+  const app = await renderApp({ now: '21:29:59.990' });
+  await setClock('22:00:00.010');
+  expect(app.audio.playChime).toHaveBeenCalledTimes(1);
 });

@@ -52,6 +52,13 @@ describe('undo toast', () => {
     expect(screen.queryByText('Undo')).toBeNull();
   });
 
+  it('closes when another tab opens', async () => {
+    await renderApp();
+    await pressButton('Lift done');
+    await openTab('History');
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   it('stays for the accessibility timeout', async () => {
     const app = await renderApp();
     app.accessibility.getRecommendedTimeoutMs.mockResolvedValue(30_000);
@@ -91,14 +98,14 @@ describe('note sheet', () => {
     expect(screen.getByText('6 of 280')).toBeOnTheScreen();
   });
 
-  it('refuses 281 characters without cutting the text', async () => {
+  it('rejects 281 characters without cutting the text', async () => {
     await enterText('Note', 'a'.repeat(281));
     await pressButton('Save');
     expect(screen.getByText('Shorten the note to 280 characters')).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('a'.repeat(281));
   });
 
-  it('closes without a question when nothing was typed', async () => {
+  it('closes without a confirmation when nothing was typed', async () => {
     await pressButton('Close');
     expect(screen.getByRole('timer')).toBeOnTheScreen();
   });

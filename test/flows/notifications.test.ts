@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceClock } from '../helpers/appClock';
-import { renderApp, resumeAppAt } from '../helpers/renderApp';
+import { advanceClock, waitForIdle } from '../helpers/appClock';
+import { renderApp, resumeAppAt, setAppState } from '../helpers/renderApp';
 import { getRingText, getScheduledTimes, isControlSelected } from '../helpers/screenQueries';
 import {
   openAreaForm,
@@ -30,6 +30,15 @@ describe('a "Lift done" response that launches the app', () => {
   it('offers Undo', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
+});
+
+it('offers Undo for a response that is saved before the app becomes active', async () => {
+  const app = await renderApp();
+  await setAppState('background');
+  await sendNotificationResponse(app, LIFT_DONE);
+  await setAppState('active');
+  await waitForIdle();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 describe('a tap on a notification body', () => {

@@ -43,3 +43,19 @@ it.each(['Resume', 'Lift done'])(
     expect((await getScheduledTimes(app))[0]).toBe('16:15');
   },
 );
+
+describe('after a lift has ended the pause', () => {
+  beforeEach(() => pressButton('Lift done'));
+
+  it('restores the pause on Undo', async () => {
+    await pressButton('Undo');
+    expect((await getScheduledTimes(app))[0]).toBe('17:00');
+  });
+
+  it('does not restore the pause when the lift is deleted later', async () => {
+    await pressButton(/Last lift/);
+    await pressButton('Delete lift');
+    await pressButton('Delete');
+    expect((await getScheduledTimes(app))[0]).toBe('15:40');
+  });
+});

@@ -41,7 +41,7 @@ describe('chosen during quiet hours', () => {
   });
 
   it('returns to quiet hours when it ends', async () => {
-    await setClock('2027-01-09T01:11');
+    await setClock('2027-01-09T01:11:01');
     expect(getRingText('Quiet hours until 07:00')).toBeOnTheScreen();
   });
 
@@ -54,5 +54,26 @@ describe('chosen during quiet hours', () => {
   it('leaves the saved hours unchanged', async () => {
     await openTab('Settings');
     expect(getButtonNames(/^(Start|End)/)).toEqual(['Start, 22:00', 'End, 07:00']);
+  });
+});
+
+describe('with a 2-hour interval', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderApp({ now: '22:31', settings: { intervalMin: 120 } });
+    await pressButton("I'm still up");
+  });
+
+  it('flags the duration that would give no reminder', () => {
+    expect(getButtonNames(/Until/)).toEqual([
+      '1 hour, Until 23:31, too short for a reminder',
+      '2 hours, Until 00:31',
+      '4 hours, Until 02:31',
+    ]);
+  });
+
+  it('includes the reminder at the end of 2 hours', async () => {
+    await pressButton('2 hours');
+    expect((await getScheduledTimes(app)).slice(0, 2)).toEqual(['00:31', '09:00']);
   });
 });

@@ -74,7 +74,7 @@ describe('quiet hours', () => {
     expect(JSON.parse(app.entries['sitwell:settings']).quietStart).toBe('00:00');
   });
 
-  it('refuses an equal start and end', async () => {
+  it('rejects an equal start and end', async () => {
     await pickDateTime('Start', '07:00');
     expect(screen.getByText("Quiet hours can't start and end at the same time")).toBeOnTheScreen();
     expect(getButtonNames('Start')).toEqual(['Start, 22:00']);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAreaHistory } from '../../dev/scenarios/records';
+import { createAreaHistory, createResolveChange } from '../../dev/scenarios/records';
 import { advanceClock, getInstant } from '../helpers/appClock';
 import { renderApp, resumeAppAt } from '../helpers/renderApp';
 import { getButtonNames } from '../helpers/screenQueries';
@@ -29,14 +29,14 @@ describe('area form', () => {
     expect(screen.getByText('Choose how the area looks')).toBeOnTheScreen();
   });
 
-  it('refuses a future date', async () => {
+  it('rejects a future date', async () => {
     await selectOption('Mild');
     await pickDateTime('First noticed', '2027-01-09T00:00');
     await pressButton('Save');
     expect(screen.getByText("The date can't be in the future")).toBeOnTheScreen();
   });
 
-  it('leaves an untouched form without a question', async () => {
+  it('leaves an untouched form without a confirmation', async () => {
     await pressButton('Go back');
     expect(screen.getByText('Log new area')).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('area detail', () => {
     expect(screen.getByText('Today, 10:00')).toBeOnTheScreen();
   });
 
-  it('refuses a blank note', async () => {
+  it('rejects a blank note', async () => {
     await pressButton('Add note');
     await enterText('Note', '  ');
     await pressButton('Save');
@@ -139,6 +139,28 @@ describe('area detail', () => {
     await pressButton('Delete area');
     await pressButton('Delete');
     expect(screen.getByText('No skin areas yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a resolved area', () => {
+  beforeEach(async () => {
+    const changes = [
+      createResolveChange(getInstant('2027-01-05T08:00')),
+      { at: getInstant('09:00'), text: 'Still clear' },
+    ];
+    await renderApp({ areas: [createAreaHistory(OPENED_AT, { note: 'Coin sized' }, changes)] });
+    await openAreaDetail('Sacrum');
+  });
+
+  it('offers no severity change', () => {
+    expect(screen.queryByText('Change severity')).toBeNull();
+  });
+
+  it('places the resolution between the earlier and the later notes', () => {
+    const texts = screen
+      .getAllByText(/Still clear|Marked resolved|Coin sized/)
+      .map((text) => text.props.children);
+    expect(texts).toEqual(['Still clear', 'Marked resolved', 'Coin sized']);
   });
 });
 

@@ -26,6 +26,12 @@ describe('Body Map', () => {
     expect(screen.getByText('Last checked 20 Dec at 21:05')).toBeOnTheScreen();
   });
 
+  it('removes the last check without the toast', async () => {
+    await pressButton(/Last checked 20 Dec/);
+    await pressButton('Remove check');
+    expect(screen.getByText('No skin check logged yet')).toBeOnTheScreen();
+  });
+
   it('counts a new area as a check', async () => {
     await logArea('Sacrum', 'Watch');
     expect(screen.getByText('Last checked today at 10:00')).toBeOnTheScreen();
@@ -50,10 +56,28 @@ describe('reminders', () => {
     expect(app.notificationCenter.skinCheckTimes).toEqual(['08:00', '20:15']);
   });
 
-  it('move out of quiet hours, and the row says so', async () => {
-    await toggleSwitch('Morning reminder');
-    await pickDateTime('End', '09:30');
-    expect(app.notificationCenter.skinCheckTimes).toEqual(['09:30']);
-    expect(screen.getByText('In quiet hours, so it comes at 09:30')).toBeOnTheScreen();
+  describe('when quiet hours grow over their time', () => {
+    beforeEach(async () => {
+      await toggleSwitch('Morning reminder');
+      await pickDateTime('End', '09:30');
+    });
+
+    it('move to the end of quiet hours', () => {
+      expect(app.notificationCenter.skinCheckTimes).toEqual(['09:30']);
+    });
+
+    it('show the moved time', () => {
+      expect(screen.getByText('In quiet hours, so it comes at 09:30')).toBeOnTheScreen();
+    });
   });
+});
+
+it('shows a check from before the loaded days when the only recent one is removed', async () => {
+  await renderApp({
+    skinChecks: ['2026-11-03T08:00', '09:00'].map((time) => createSkinCheck(getInstant(time))),
+  });
+  await openTab('Body Map');
+  await pressButton(/Last checked today/);
+  await pressButton('Remove check');
+  expect(screen.getByText('Last checked 3 Nov at 08:00')).toBeOnTheScreen();
 });

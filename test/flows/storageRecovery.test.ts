@@ -55,8 +55,11 @@ describe('with a damaged recent day', () => {
 });
 
 describe('with a damaged older day', () => {
+  let app;
   beforeEach(async () => {
-    await renderApp({ entries: createEntries({ 'sitwell:lifts:2026-12-02': TRUNCATED_VALUE }) });
+    app = await renderApp({
+      entries: createEntries({ 'sitwell:lifts:2026-12-02': TRUNCATED_VALUE }),
+    });
     await openTab('History');
   });
 
@@ -67,6 +70,14 @@ describe('with a damaged older day', () => {
       'Lifts on 2 December are damaged, Tap to repair',
       '08:00',
     ]);
+  });
+
+  it('keeps the row when the repair cannot be saved', async () => {
+    app.storageFaults.failingWriteKeys = /./;
+    await pressButton(/damaged/);
+    await pressButton('Keep the rest');
+    expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+    expect(getButtonNames(/damaged/)).toHaveLength(1);
   });
 
   it('repairs the day after confirmation', async () => {
@@ -102,15 +113,24 @@ it('loads an unreadable older day on "Try again"', async () => {
   expect(getButtonNames(/^\d/)).toEqual(['09:45', '08:30', '08:00']);
 });
 
-it('opens an unreadable store on "Try again"', async () => {
-  const app = await renderApp({
-    entries: createEntries(),
-    configureServices: ({ storageFaults }) => (storageFaults.failingReadKeys = /./),
+describe('after "Try again" on a store that was unreadable', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderApp({
+      entries: createEntries(),
+      configureServices: ({ storageFaults }) => (storageFaults.failingReadKeys = /./),
+    });
+    app.storageFaults.failingReadKeys = undefined;
+    await pressButton('Try again');
   });
-  app.storageFaults.failingReadKeys = undefined;
-  await pressButton('Try again');
-  expect(screen.getByText('Last lift at 09:45')).toBeOnTheScreen();
-  expect((await getScheduledTimes(app))[0]).toBe('10:15');
+
+  it('opens the records', () => {
+    expect(screen.getByText('Last lift at 09:45')).toBeOnTheScreen();
+  });
+
+  it('schedules the reminders', async () => {
+    expect((await getScheduledTimes(app))[0]).toBe('10:15');
+  });
 });
 
 it('asks for an update, and offers no reset, for a store from a newer version', async () => {

@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAreaHistory, createLift, createSkinCheck } from '../../dev/scenarios/records';
-import { getResolveChange } from '../../src/domain/areaChanges';
+import {
+  createAreaHistory,
+  createLift,
+  createResolveChange,
+  createSeverityChange,
+  createSkinCheck,
+} from '../../dev/scenarios/records';
 import { getInstant } from '../helpers/appClock';
 import { renderApp } from '../helpers/renderApp';
-import { openTab, pressButton, selectOption } from '../helpers/userActions';
+import { openAreaDetail, openTab, pressButton, selectOption } from '../helpers/userActions';
 
 function createLifts(day, liftCount) {
   return Array.from({ length: liftCount }, (_, index) =>
     createLift(getInstant(`${day}T08:00`) + index * 60_000),
   );
-}
-
-function createSeverityChange(day, from, to) {
-  return { at: getInstant(`${day}T08:00`), fields: { severity: to }, severityChange: { from, to } };
 }
 
 let app;
@@ -35,9 +36,9 @@ beforeEach(async () => {
         getInstant('2026-12-21T08:00'),
         { pointId: 'heel-left', severity: 'watch' },
         [
-          createSeverityChange('2026-12-23', 'watch', 'moderate'),
-          createSeverityChange('2026-12-28', 'moderate', 'mild'),
-          { at: resolvedAt, ...getResolveChange(resolvedAt) },
+          createSeverityChange(getInstant('2026-12-23T08:00'), 'watch', 'moderate'),
+          createSeverityChange(getInstant('2026-12-28T08:00'), 'moderate', 'mild'),
+          createResolveChange(resolvedAt),
         ],
       ),
     ],
@@ -81,6 +82,14 @@ it("gives an area's dates, severity changes and worst level", async () => {
       '21 Dec – 1 Jan, resolved Watch, then Moderate on 23 Dec, then Mild on 28 Dec Worst level: Moderate',
     ),
   ).toBeOnTheScreen();
+});
+
+it('says when an area was resolved and reopened', async () => {
+  await openAreaDetail('Left heel');
+  await pressButton('Reopen');
+  await pressButton('Go back');
+  await openSummary('7 days');
+  expect(screen.getByText(/Resolved 1 Jan, reopened 8 Jan/)).toBeOnTheScreen();
 });
 
 it('omits an area that was resolved before the period', async () => {

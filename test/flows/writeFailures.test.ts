@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAreaHistory, createLift } from '../../dev/scenarios/records';
-import { getResolveChange } from '../../src/domain/areaChanges';
+import { createAreaHistory, createLift, createResolveChange } from '../../dev/scenarios/records';
 import { getInstant, waitForIdle } from '../helpers/appClock';
 import { renderApp } from '../helpers/renderApp';
 import { isControlSelected } from '../helpers/screenQueries';
@@ -24,7 +23,7 @@ beforeEach(async () => {
     lifts: [createLift(at)],
     areas: [
       createAreaHistory(at, { pointId: 'sacrum' }),
-      createAreaHistory(at, { pointId: 'coccyx' }, [{ at, ...getResolveChange(at) }]),
+      createAreaHistory(at, { pointId: 'coccyx' }, [createResolveChange(at)]),
     ],
   });
 });
@@ -150,6 +149,19 @@ describe('changes nothing when it cannot save', () => {
   it.each(['Pause', "I'm still up"])('"%s"', async (buttonName) => {
     await pressButton(buttonName);
     await expectFailedWrite('2 hours');
+  });
+
+  it('the removal of a skin check', async () => {
+    await openTab('Body Map');
+    await pressButton('Log check');
+    await pressButton(/Last checked/);
+    await expectFailedWrite('Remove check');
+  });
+
+  it('a resumption', async () => {
+    await pressButton('Pause');
+    await pressButton('30 minutes');
+    await expectFailedWrite('Resume');
   });
 
   it('a setting', async () => {

@@ -9,6 +9,10 @@ const getLocalDate = (instant) =>
 const getLocalTime = (instant) => new Date(instant).toTimeString().slice(0, 5);
 const parseMinutes = (timeOfDay) => Date.parse(`1970-01-01T${timeOfDay}Z`) / MINUTE_MS;
 
+function getMinutesUntil(now, timeOfDay) {
+  return (parseMinutes(timeOfDay) - parseMinutes(getLocalTime(now)) + 1440) % 1440 || 1440;
+}
+
 function createInitialData(now) {
   return {
     settings: {
@@ -55,7 +59,9 @@ export class SavedDataModel {
   updateSettings(now, changes) {
     const { settings } = this;
     const previousIntervalMin = settings.intervalMin;
+    const wasQuiet = this.isQuietAt(now);
     Object.assign(settings, changes);
+    if (wasQuiet && !this.isQuietAt(now)) settings.cycleAnchor = toIsoString(now);
     if (settings.intervalMin !== previousIntervalMin) settings.cycleAnchor = toIsoString(now);
     if (!settings.quietEnabled) settings.quietHoursOverride = null;
     if (settings.isDailyGoalCustom) return;
@@ -82,16 +88,24 @@ export class SavedDataModel {
     Object.assign(this.settings, { pause: null, cycleAnchor: toIsoString(now) });
   }
 
-  overrideQuietHours(now, durationMin) {
+  isQuietAt(now) {
     const { quietEnabled, quietStart, quietEnd, quietHoursOverride } = this.settings;
-    if (!quietEnabled) return;
-    const getMinutesUntil = (timeOfDay) =>
-      (parseMinutes(timeOfDay) - parseMinutes(getLocalTime(now)) + 1440) % 1440 || 1440;
-    const isQuiet = getMinutesUntil(quietEnd) < getMinutesUntil(quietStart);
     const isOverridden = now < Date.parse(quietHoursOverride?.endAt);
-    if (isQuiet && !isOverridden) this.resumeReminders(now);
-    const quietEndAt = now - (now % MINUTE_MS) + getMinutesUntil(quietEnd) * MINUTE_MS;
-    const endAt = toIsoString(Math.min(quietEndAt, now + durationMin * MINUTE_MS));
+    return (
+      quietEnabled &&
+      !isOverridden &&
+      getMinutesUntil(now, quietEnd) < getMinutesUntil(now, quietStart)
+    );
+  }
+
+  overrideQuietHours(now, durationMin) {
+    const { quietEnabled, quietEnd } = this.settings;
+    if (!quietEnabled) return;
+    if (this.isQuietAt(now)) this.resumeReminders(now);
+    const quietEndAt = now - (now % MINUTE_MS) + getMinutesUntil(now, quietEnd) * MINUTE_MS;
+    const endAt = toIsoString(
+      Math.min(quietEndAt, now - (now % MINUTE_MS) + (durationMin + 1) * MINUTE_MS - 1),
+    );
     this.settings.quietHoursOverride = { startAt: toIsoString(now), endAt };
   }
 

@@ -184,6 +184,15 @@ describe('accessibility', () => {
     );
   });
 
+  it('extends a timeout to 30 s for a screen reader', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+    AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(
+      async (timeoutMs) => timeoutMs,
+    );
+
+    expect(await services.accessibility.getRecommendedTimeoutMs(5000)).toBe(30_000);
+  });
+
   it('returns the timeout that the system recommends', async () => {
     AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(async (timeoutMs) =>
       Math.max(timeoutMs, 30_000),

@@ -1,5 +1,5 @@
+import { deliverReminder } from '../../src/state/slices/alertThunks';
 import { backgroundEntered } from '../../src/state/slices/appSlice';
-import { deliverReminder } from '../../src/state/slices/remindersThunks';
 import { installFakeClock, launchHarness } from '../helpers/storeHarness';
 
 installFakeClock();

@@ -126,7 +126,7 @@ describe('a 1-hour override from 23:05', () => {
 
   it('survives a restart', async () => {
     await app.restartApp();
-    expect(app.listPendingTimes().slice(0, 2)).toEqual(['23:35', '07:30']);
+    expect(app.listPendingTimes().slice(0, 3)).toEqual(['23:35', '00:05', '07:30']);
   });
 
   it('keeps the saved quiet hours', () => {

@@ -29,6 +29,9 @@ export function AreaTimeline({ record }: AreaTimelineProps) {
   const [noteCount, setNoteCount] = useState(NOTES_PER_PAGE);
   const { area, notes } = record;
   const initialSeverity = getInitialSeverity(record);
+  const visibleNotes = notes.slice(-noteCount).reverse();
+  const isAfterResolution = (note: AreaNote) =>
+    !!area.resolvedOn && getDayKey(Date.parse(note.at)) > area.resolvedOn;
 
   function renderNote({ id, at, text, severityChange: change }: AreaNote) {
     const noteAt = Date.parse(at);
@@ -45,6 +48,7 @@ export function AreaTimeline({ record }: AreaTimelineProps) {
   return (
     <Card>
       <View>
+        {visibleNotes.filter(isAfterResolution).map(renderNote)}
         {!!area.resolvedOn && (
           <TimelineEntry
             marker={<IconTile isRound name="checkmark-done" size={MARKER_SIZE} />}
@@ -52,7 +56,7 @@ export function AreaTimeline({ record }: AreaTimelineProps) {
             date={formatRelativeDate(area.resolvedOn, todayKey)}
           />
         )}
-        {notes.slice(-noteCount).reverse().map(renderNote)}
+        {visibleNotes.filter((note) => !isAfterResolution(note)).map(renderNote)}
         {notes.length > noteCount && (
           <Button
             label="Show earlier notes"

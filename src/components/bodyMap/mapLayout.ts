@@ -2,7 +2,7 @@ import type { PressurePoint } from '../../data/pressurePoints';
 import { SILHOUETTE_HEIGHT, SILHOUETTE_WIDTH } from '../../data/silhouettes';
 import type { PointId } from '../../domain/records';
 
-export const MAP_HEIGHT = 472;
+export const MAP_HEIGHT = 464;
 export const FIGURE_SCALE = (MAP_HEIGHT - 10) / SILHOUETTE_HEIGHT;
 export const BUTTON_WIDTH = 100;
 export const BUTTON_MARKER_SIZE = 40;
@@ -25,16 +25,16 @@ const BUTTON_SLOTS: Record<PointId, { edge: 'left' | 'right'; top: number }> = {
   coccyx: { edge: 'right', top: 226 },
   'ischial-left': { edge: 'left', top: 300 },
   'ischial-right': { edge: 'right', top: 300 },
-  'heel-left': { edge: 'left', top: 402 },
-  'heel-right': { edge: 'right', top: 402 },
+  'heel-left': { edge: 'left', top: 394 },
+  'heel-right': { edge: 'right', top: 394 },
   'trochanter-right': { edge: 'left', top: 170 },
   'trochanter-left': { edge: 'right', top: 170 },
-  'knee-right': { edge: 'left', top: 264 },
-  'knee-left': { edge: 'right', top: 264 },
-  'ankle-right': { edge: 'left', top: 336 },
-  'ankle-left': { edge: 'right', top: 336 },
-  'toes-right': { edge: 'left', top: 404 },
-  'toes-left': { edge: 'right', top: 404 },
+  'knee-right': { edge: 'left', top: 260 },
+  'knee-left': { edge: 'right', top: 260 },
+  'ankle-right': { edge: 'left', top: 330 },
+  'ankle-left': { edge: 'right', top: 330 },
+  'toes-right': { edge: 'left', top: 396 },
+  'toes-left': { edge: 'right', top: 396 },
 };
 
 export function getFigureLeft(mapWidth: number): number {

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../context/ServicesContext';
 import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
@@ -29,6 +30,8 @@ interface ModalDialogProps {
 export function ModalDialog({ title, children, actions, onDismiss }: ModalDialogProps) {
   const { colors, isReduceMotionEnabled } = useAppTheme();
   const { contentWidth, fontScale, height, isLandscape } = useLayoutMetrics();
+  const { accessibility } = useServices();
+  const titleRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
   const surface = {
     width: Math.min(contentWidth, MAX_DIALOG_WIDTH * fontScale),
@@ -52,15 +55,16 @@ export function ModalDialog({ title, children, actions, onDismiss }: ModalDialog
       aria-label={title}
       animationType={isReduceMotionEnabled ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={() => accessibility.moveFocus(titleRef)}
       onRequestClose={onDismiss}
     >
       <Dialog visible dismissable={false} style={[styles.dialog, surface]} onDismiss={onDismiss}>
         <View style={styles.body}>
           <ScrollArea footer={buttons}>
             <View style={styles.content}>
-              <ThemedText role="heading" variant="heading">
-                {title}
-              </ThemedText>
+              <View ref={titleRef} accessible role="heading">
+                <ThemedText variant="heading">{title}</ThemedText>
+              </View>
               {children}
             </View>
           </ScrollArea>

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, type Ref, use } from 'react';
+import { type ReactNode, type RefObject, use } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scrolling screen. Its header and footer are pinned where the height allows. */
@@ -23,12 +23,12 @@ export function Screen({ children, header, footer, scrollRef }: ScreenProps) {
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomEdge = { paddingBottom: SPACING.small + (isAboveTabBar ? 0 : insets.bottom) };
   const pinnedFooter = !isShort && !!footer && (
-    <ContentColumn style={[styles.footer, bottomEdge]}>{footer}</ContentColumn>
+    <ContentColumn style={[styles.footer, !isAboveTabBar && bottomEdge]}>{footer}</ContentColumn>
   );
   return (
     <ScreenFrame avoidsKeyboard={!isAboveTabBar}>
       {!isShort && header}
-      <ScrollArea scrollRef={scrollRef} footer={pinnedFooter}>
+      <ScrollArea scrollRef={scrollRef} footer={pinnedFooter} isFooterFlush={isAboveTabBar}>
         {isShort && header}
         <ContentColumn style={[styles.content, !pinnedFooter && bottomEdge]}>
           {children}

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref } from 'react';
+import { type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useAppTheme } from '../../theme/theme';
 import { IconButton } from './IconButton';
+import { ScreenTitle } from './ScreenTitle';
 import { ScrollArea } from './ScrollArea';
 import { TapSurface } from './TapSurface';
 import { ThemedText } from './ThemedText';
@@ -16,7 +17,7 @@ interface SheetProps {
   subtitle?: string;
   children: ReactNode;
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** The content of a route that is presented over the previous one. */
@@ -29,9 +30,7 @@ export function Sheet({ title, subtitle, children, footer, scrollRef }: SheetPro
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <ThemedText role="heading" variant={isLargeText ? 'heading' : 'title'}>
-          {title}
-        </ThemedText>
+        <ScreenTitle variant={isLargeText ? 'heading' : 'title'}>{title}</ScreenTitle>
         {!!subtitle && <ThemedText color="onSurfaceVariant">{subtitle}</ThemedText>}
       </View>
       <IconButton isRound label="Close" icon="close" color="surfaceVariant" onPress={closeSheet} />

@@ -4,6 +4,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { SPACING } from '../../theme/metrics';
 import { HeaderFrame } from './HeaderFrame';
 import { IconButton } from './IconButton';
+import { ScreenTitle } from './ScreenTitle';
 import { ThemedText } from './ThemedText';
 
 interface StackHeaderProps {
@@ -18,9 +19,7 @@ export function StackHeader({ title, subtitle }: StackHeaderProps) {
       <View style={styles.row}>
         <IconButton isRound label="Go back" icon="chevron-back" onPress={goBack} />
         <View style={styles.titles}>
-          <ThemedText role="heading" variant="heading">
-            {title}
-          </ThemedText>
+          <ScreenTitle variant="heading">{title}</ScreenTitle>
           {!!subtitle && <ThemedText variant="secondary">{subtitle}</ThemedText>}
         </View>
       </View>

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import type { ColorName } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
-import { TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../../theme/typography';
 
 interface ThemedTextProps extends TextProps {
   children: ReactNode;
@@ -24,6 +24,7 @@ export function ThemedText({
   const { colors } = useAppTheme();
   return (
     <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles.text,
         TEXT_STYLES[variant],

@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With `flexShrink`, Yoga would give this only flexible child a basis of 0 and never wrap.
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,

@@ -35,7 +35,7 @@ export function ToastHost({ children }: PropsWithChildren) {
         const timeoutMs = await accessibility.getRecommendedTimeoutMs(minTimeoutMs);
         setToast({ ...content, timeoutMs, id: device.createUuid() });
       },
-      hideErrorToast: () => setToast((current) => (current?.type === 'error' ? null : current)),
+      hideToast: (type) => setToast((current) => (current?.type === type ? null : current)),
     }),
     [accessibility, device],
   );

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -27,7 +28,7 @@ interface HistoryCellProps<Item> {
   renderRow(item: Item): ReactNode;
 }
 
-/** SectionList re-renders every mounted cell whenever its window moves. */
+/** Memoised, because SectionList re-renders every mounted cell whenever its window moves. */
 function HistoryCell<Item>({ item, isFirst, isLast, renderRow }: HistoryCellProps<Item>) {
   const backgroundColor = useAppTheme().colors.surface;
   return useMemo(
@@ -59,18 +60,26 @@ export function HistoryList<Item extends { id: string }, ItemSection>({
   renderRow,
   onEndReached,
 }: HistoryListProps<Item, ItemSection>) {
+  const { colors } = useAppTheme();
+  const listRef = useRef<SectionList<Item, ItemSection>>(null);
+  const scrollToTop = () =>
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  useScrollToTop(useRef({ scrollToTop }));
   return (
     <SectionList<Item, ItemSection>
+      ref={listRef}
       testID="history-list"
       sections={sections}
-      stickySectionHeadersEnabled={false}
+      stickySectionHeadersEnabled
       windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={<ContentColumn style={styles.footer}>{footer}</ContentColumn>}
       ListFooterComponentStyle={styles.grow}
       renderSectionHeader={({ section }) => (
-        <ContentColumn style={styles.sectionHeader}>{renderSectionHeader(section)}</ContentColumn>
+        <ContentColumn style={[styles.sectionHeader, { backgroundColor: colors.background }]}>
+          {renderSectionHeader(section)}
+        </ContentColumn>
       )}
       renderItem={({ item, index, section }) => (
         <HistoryCell

@@ -45,7 +45,7 @@ export function DailyGoalSection() {
           />
           <Touchable
             aria-label={`Daily goal ${dailyGoal}, type a number`}
-            style={styles.value}
+
             onPress={() => navigation.navigate('DailyGoal')}
           >
             <ThemedText variant="title">{dailyGoal}</ThemedText>
@@ -75,6 +75,10 @@ const styles = StyleSheet.create({
   row: { rowGap: SPACING.small, padding: SPACING.medium },
   // On one line the label takes the spare width. On two lines the stepper spans the card.
   label: { flexGrow: 100, flexShrink: 1, paddingLeft: SPACING.extraSmall },
-  stepper: { flexGrow: 1, flexDirection: 'row', gap: SPACING.extraSmall },
-  value: { flexGrow: 1 },
+  stepper: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.extraSmall,
+  },
 });

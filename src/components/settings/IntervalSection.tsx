@@ -1,11 +1,11 @@
-import { INTERVAL_OPTIONS_MIN } from '../../domain/records';
+import { INTERVAL_OPTIONS_MINUTES } from '../../domain/records';
 import { useSettings } from '../../hooks/useSettings';
 import { formatInterval } from '../../utils/formatDuration';
 import { OptionGrid } from '../common/OptionGrid';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 
-const OPTIONS = INTERVAL_OPTIONS_MIN.map((value) => ({ value, label: formatInterval(value) }));
+const OPTIONS = INTERVAL_OPTIONS_MINUTES.map((value) => ({ value, label: formatInterval(value) }));
 
 export function IntervalSection() {
   const { settings, saveSettings } = useSettings();

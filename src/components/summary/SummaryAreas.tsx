@@ -1,7 +1,7 @@
 import { getPointName } from '../../data/pressurePoints';
 import { SEVERITY_LABELS } from '../../data/severities';
 import { getInitialSeverity, getPeakSeverity } from '../../domain/areas';
-import type { AreaRecord } from '../../domain/records';
+import type { AreaNote, AreaRecord } from '../../domain/records';
 import { listAreasOpenSince } from '../../domain/summary';
 import { getDayKey } from '../../domain/time';
 import { useTodayKey } from '../../hooks/useClockSelector';
@@ -13,21 +13,41 @@ import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 
-/** Returns one line each for the area's dates, its severity changes and its worst level. */
-function describeAreaHistory(record: AreaRecord, todayKey: string): string {
-  const { openedOn, resolvedOn } = record.area;
-  const changes = record.notes.flatMap(({ at, severityChange }) => {
-    if (!severityChange) return [];
-    const date = formatDate(getDayKey(Date.parse(at)), todayKey);
-    return `then ${SEVERITY_LABELS[severityChange.to]} on ${date}`;
-  });
-  const initialLabel = SEVERITY_LABELS[getInitialSeverity(record)];
-  const dates = resolvedOn
+function formatNoteDate(note: AreaNote, todayKey: string): string {
+  return formatDate(getDayKey(Date.parse(note.at)), todayKey);
+}
+
+function listDateLines(
+  { area: { openedOn, resolvedOn }, notes }: AreaRecord,
+  todayKey: string,
+): string[] {
+  const period = resolvedOn
     ? `${formatDateRange(openedOn, resolvedOn, todayKey)}, resolved`
     : `Active since ${formatDate(openedOn, todayKey)}`;
-  if (changes.length === 0) return `${dates}\n${initialLabel} throughout`;
-  const peakLabel = SEVERITY_LABELS[getPeakSeverity(record)];
-  return `${dates}\n${initialLabel}, ${changes.join(', ')}\nWorst level: ${peakLabel}`;
+  const reopenings = notes.flatMap((note) =>
+    note.previousResolvedOn
+      ? `Resolved ${formatDate(note.previousResolvedOn, todayKey)}, reopened ${formatNoteDate(note, todayKey)}`
+      : [],
+  );
+  return [period, ...reopenings];
+}
+
+function listSeverityLines(record: AreaRecord, todayKey: string): string[] {
+  const initialLabel = SEVERITY_LABELS[getInitialSeverity(record)];
+  const changes = record.notes.flatMap((note) =>
+    note.severityChange
+      ? `then ${SEVERITY_LABELS[note.severityChange.to]} on ${formatNoteDate(note, todayKey)}`
+      : [],
+  );
+  if (changes.length === 0) return [`${initialLabel} throughout`];
+  return [
+    [initialLabel, ...changes].join(', '),
+    `Worst level: ${SEVERITY_LABELS[getPeakSeverity(record)]}`,
+  ];
+}
+
+function describeAreaHistory(record: AreaRecord, todayKey: string): string {
+  return [...listDateLines(record, todayKey), ...listSeverityLines(record, todayKey)].join('\n');
 }
 
 interface SummaryAreasProps {

@@ -45,7 +45,7 @@ export function CountdownRing({ size, isTextOutside }: CountdownRingProps) {
   const countdown = useClockSelector(selectCountdown);
   const hold = useAppSelector(selectHold);
   const intervalMs = getIntervalMs(useAppSelector(selectSettings));
-  const { color, progress, label, digits, icon, caption, accessibleName } = hold
+  const { color, progress, label, labelDetail, digits, icon, caption, accessibleName } = hold
     ? getHoldContent(hold, now)
     : getCountdownContent(countdown, intervalMs, formatTime);
 
@@ -59,7 +59,7 @@ export function CountdownRing({ size, isTextOutside }: CountdownRingProps) {
       color={icon ? 'onSurface' : color}
       style={textStyle}
     >
-      {icon && !isTextOutside ? label.replace(' until', '\nuntil') : label}
+      {labelDetail ? `${label}\n${labelDetail}` : label}
     </ThemedText>
   );
   const captionText = (

@@ -12,6 +12,8 @@ export interface RingContent {
   /** The filled share of the ring, from 0 to 1. */
   progress: number;
   label: string;
+  /** Continues `label` on a second line. */
+  labelDetail?: string;
   digits?: string;
   icon?: IconName;
   caption: string;
@@ -61,15 +63,17 @@ export function getCountdownContent(
     case 'quiet':
     case 'paused': {
       const isPaused = countdown.status === 'paused';
-      const label = `${isPaused ? 'Paused' : 'Quiet hours'} until ${formatTime(countdown.endAt)}`;
+      const label = isPaused ? 'Paused' : 'Quiet hours';
+      const labelDetail = `until ${formatTime(countdown.endAt)}`;
       const caption = getNextReminderCaption(countdown.nextReminderAt, formatTime);
       return {
         color: 'quiet',
         progress: 1,
         label,
+        labelDetail,
         icon: isPaused ? 'pause' : 'moon',
         caption,
-        accessibleName: `${label}. ${caption}`,
+        accessibleName: `${label} ${labelDetail}. ${caption}`,
       };
     }
   }

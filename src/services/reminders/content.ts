@@ -1,13 +1,14 @@
 import type { NotificationContentInput, NotificationRequest } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { REMINDER_MESSAGE, SAVE_FAILURE_MESSAGE } from '../../data/messages';
 import { ANDROID_VIBRATION_PATTERN_MS } from '../vibrationPattern';
 import { LIFT_CATEGORY_ID } from './category';
 import { CHIME_SOUND, SILENT_SOUND } from './sounds';
 import type { AlertOptions } from './types';
 
 const LIFT_CONTENT = {
-  body: 'Time for a pressure relief lift',
+  body: REMINDER_MESSAGE,
   categoryIdentifier: LIFT_CATEGORY_ID,
 };
 
@@ -22,7 +23,7 @@ const CONTENT_BY_KIND = {
     body: 'Reminders have stopped. Open Sitwell to start them again.',
     categoryIdentifier: LIFT_CATEGORY_ID,
   },
-  saveFailure: { body: "Couldn't save, try again", categoryIdentifier: LIFT_CATEGORY_ID },
+  saveFailure: { body: SAVE_FAILURE_MESSAGE, categoryIdentifier: LIFT_CATEGORY_ID },
   skinCheck: { body: 'Time to check your skin' },
   test: { body: 'This is a test reminder' },
 } satisfies Record<string, NotificationContentInput>;

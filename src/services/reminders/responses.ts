@@ -24,7 +24,7 @@ export function dismissAnsweredNotification(
 export function subscribeToResponses(listener: (response: ReminderResponse) => void): () => void {
   function forwardResponse(response: Notifications.NotificationResponse): void {
     listener(parseResponse(response));
-    void dismissAnsweredNotification(response);
+    void Promise.allSettled([dismissAnsweredNotification(response)]);
   }
 
   // Subscribing before the read can duplicate a response. The reverse order could lose one.

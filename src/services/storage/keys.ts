@@ -51,11 +51,11 @@ export function filterUtcDays(utcDays: string[], lastDayKey: string, dayCount: n
 }
 
 /** Returns the local days that contain the start, the middle and the end of `utcDay`. */
-export function getLocalDayKeys(utcDay: string): { first: string; main: string; last: string } {
+export function getLocalDayKeys(utcDay: string): { first: string; middle: string; last: string } {
   const startAt = Date.parse(utcDay);
   return {
     first: getDayKey(startAt),
-    main: getDayKey(startAt + DAY_MS / 2),
+    middle: getDayKey(startAt + DAY_MS / 2),
     last: getDayKey(startAt + DAY_MS - 1),
   };
 }

@@ -30,7 +30,7 @@ interface LoadContext {
 
 async function loadSettings(context: LoadContext, oldestLiftUtcDay?: string): Promise<Settings> {
   const defaults = createDefaultSettings(context.now);
-  if (oldestLiftUtcDay) defaults.firstLaunchOn = getLocalDayKeys(oldestLiftUtcDay).main;
+  if (oldestLiftUtcDay) defaults.firstLaunchOn = getLocalDayKeys(oldestLiftUtcDay).middle;
 
   const json = await context.store.getItem(SETTINGS_KEY);
   if (json === null) return defaults;

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { getCountdown } from '../../domain/countdown';
+import { getCountdown, isLiftDue } from '../../domain/countdown';
 import type { CycleInput } from '../../domain/cycle';
 import { getQuietHoursOverrideUntil } from '../../domain/quietHours';
 import { getNextReminderAt } from '../../domain/reminderTimes';
@@ -31,4 +31,8 @@ export const selectNextReminderAt = createSelector(
 
 export function selectQuietHoursOverrideUntil(state: RootState, now: number): number | null {
   return getQuietHoursOverrideUntil(selectSettings(state), now);
+}
+
+export function selectIsLiftDue(state: RootState, now: number): boolean {
+  return isLiftDue(selectCycleInput(state, now));
 }

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '../../domain/time';
 import type { AppThunk } from '../store';
+import { playAlert } from './alertThunks';
 import { holdEnded, holdStarted } from './liftEntrySlice';
 import { logLift } from './liftsThunks';
-import { playAlert } from './remindersThunks';
 
 export const startHold =
   (durationSeconds: number): AppThunk =>

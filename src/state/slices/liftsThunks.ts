@@ -1,13 +1,15 @@
+import { getPausedUntil } from '../../domain/cycle';
 import { isDoubleTap } from '../../domain/doubleTap';
 import type { LiftEvent } from '../../domain/records';
 import { getDayKey, toIsoString } from '../../domain/time';
 import type { AppThunk, RootState } from '../store';
-import { selectCountdown } from './countdownSelectors';
+import { selectCountdown, selectCycleInput } from './countdownSelectors';
 import { liftDeleted, liftLogged, selectLastLoggedLift } from './liftEntrySlice';
 import { selectHasLift } from './liftsSlice';
 import { updatePartition } from './partitionThunks';
 import { rescheduleReminders } from './remindersThunks';
 import { selectSettings } from './settingsSlice';
+import { updateSettings } from './settingsThunks';
 import { runWrite } from './writeThunks';
 
 function createLift(state: RootState, id: string, at: number, note: string | null): LiftEvent {
@@ -59,8 +61,19 @@ export function updateLiftNote(lift: LiftEvent, note: string | null): AppThunk {
   return runWrite(updateLiftPartition(lift, (lifts) => lifts.map(setNote)));
 }
 
+/** Restores the state before the lift, including a pause that the lift ended. */
 export const deleteLift = (lift: LiftEvent) =>
   runWrite(async (dispatch) => {
     await dispatch(updateLiftPartition(lift, (lifts) => lifts.filter(({ id }) => id !== lift.id)));
     dispatch(liftDeleted(lift.id));
   });
+
+/** Unlike Undo, a later deletion must not silence reminders by restoring a pause. */
+export const deleteLiftFromHistory =
+  (lift: LiftEvent): AppThunk =>
+  async (dispatch, getState, { clock }) => {
+    const input = selectCycleInput(getState(), clock.getNow());
+    const isPauseEnded = input.settings.pause !== null && getPausedUntil(input) === null;
+    if (isPauseEnded) await dispatch(updateSettings({ pause: null }));
+    await dispatch(deleteLift(lift));
+  };

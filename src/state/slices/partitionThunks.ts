@@ -38,7 +38,7 @@ export const updatePartition =
     record: CollectionRecords[Name],
     updateRecords: (records: CollectionRecords[Name][]) => CollectionRecords[Name][],
   ): AppThunk =>
-  async (dispatch, _getState, { storage }) => {
+  async (dispatch, getState, { storage }) => {
     const utcDay = getUtcDay(Date.parse(record.at));
     const stored = await storage.readPartition(collection, utcDay);
     // Recording the damage makes History, and the next foreground, offer the repair.
@@ -49,7 +49,17 @@ export const updatePartition =
       );
     }
     const records = updateRecords(stored.records);
-    dispatch(CHANGE_ACTIONS[collection](await storage.writePartition(collection, utcDay, records)));
+    const written = await storage.writePartition(collection, utcDay, records);
+
+    // Emptying a partition can make the previous one hold the latest record.
+    const set = getState()[collection];
+    const previousUtcDays =
+      records.length === 0 ? set.utcDays.filter((day) => day < utcDay).slice(0, 1) : [];
+    const previous = await storage.readPartitions(
+      collection,
+      listUnreadUtcDays(set, previousUtcDays),
+    );
+    dispatch(CHANGE_ACTIONS[collection]({ ...previous, ...written }));
   };
 
 /** Rewrites the damaged partition `utcDay` with only its valid records. */

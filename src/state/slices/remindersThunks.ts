@@ -3,7 +3,7 @@ import { listSkinCheckReminderTimes } from '../../domain/skinCheckReminders';
 import { SECOND_MS } from '../../domain/time';
 import type { AlertOptions, ReminderScheduler } from '../../services/reminders/types';
 import type { AppThunk } from '../store';
-import { selectIsForeground, selectIsReady } from './appSlice';
+import { selectIsReady } from './appSlice';
 import { selectCycleInput } from './countdownSelectors';
 import { type ReminderStatus, reminderStatusChanged } from './remindersSlice';
 import { selectAlertOptions, selectSettings } from './settingsSlice';
@@ -105,20 +105,3 @@ export const sendTestReminder =
       return 'schedulingFailed';
     }
   };
-
-/** Plays the chime and the vibration, as far as the settings enable them. */
-export const playAlert =
-  (): AppThunk =>
-  async (_dispatch, getState, { audio, haptics }) => {
-    const { sound, vibrate } = selectSettings(getState());
-    if (vibrate) haptics.playAlert();
-    if (sound) await Promise.allSettled([audio.playChime()]);
-  };
-
-/** Delivers a due reminder whose scheduled notification was hidden because the app was open. */
-export const deliverReminder =
-  (): AppThunk =>
-  (dispatch, getState, { reminderScheduler }) =>
-    selectIsForeground(getState())
-      ? dispatch(playAlert())
-      : reminderScheduler.presentLiftReminder(selectAlertOptions(getState()));

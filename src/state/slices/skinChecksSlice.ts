@@ -24,12 +24,16 @@ export const { skinCheckPartitionsChanged } = skinChecksSlice.actions;
 
 export const selectSkinCheckSet = skinChecksSlice.selectSlice;
 
+export const selectLoadedSkinChecks = createSelector([selectSkinCheckSet], (set) =>
+  listValidRecords(set.partitions),
+);
+
 /** Selects the times of the loaded checks, newest first. Creating an area counts as a check. */
 export const selectSkinCheckTimes = createSelector(
-  [selectSkinCheckSet, selectAreas],
-  (set, areas) =>
+  [selectLoadedSkinChecks, selectAreas],
+  (checks, areas) =>
     [
-      ...listValidRecords(set.partitions).map((check) => Date.parse(check.at)),
+      ...checks.map((check) => Date.parse(check.at)),
       ...areas.map((area) => Date.parse(area.createdAt)),
     ].sort((first, second) => second - first),
 );

@@ -30,7 +30,7 @@ function listPeriodFailures(
 /** A stored day in the future came from a wrong clock, so the oldest lift's day replaces it. */
 function selectFirstLaunchOn(state: RootState, todayKey: string): string {
   const oldestUtcDay = selectLiftSet(state).utcDays.at(-1);
-  const oldestLiftDayKey = oldestUtcDay ? getLocalDayKeys(oldestUtcDay).main : todayKey;
+  const oldestLiftDayKey = oldestUtcDay ? getLocalDayKeys(oldestUtcDay).middle : todayKey;
   const candidates = [selectSettings(state).firstLaunchOn, oldestLiftDayKey];
   return candidates.find((dayKey) => dayKey <= todayKey) ?? todayKey;
 }

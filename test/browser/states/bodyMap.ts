@@ -14,11 +14,15 @@ export const BODY_MAP_STATES: ScreenStates = {
   'body map with four areas on one point': {
     scenario: 'long-content',
     steps: [tapControls('Body Map')],
-    expectedText: 'Your left',
+    expectedText: 'Seek medical attention',
   },
   'skin check toast': {
     steps: [tapControls('Body Map', 'Log check')],
     expectedText: 'Skin check logged',
+  },
+  'skin check sheet': {
+    steps: [tapControls('Body Map', '2 active areas')],
+    expectedText: 'Remove check',
   },
   'point sheet': {
     steps: [tapControls('Body Map', 'Right sit bone')],
@@ -31,7 +35,7 @@ export const BODY_MAP_STATES: ScreenStates = {
   'point sheet with four areas': {
     scenario: 'long-content',
     steps: [tapControls('Body Map', 'Right shoulder blade')],
-    expectedText: 'Log new area',
+    expectedText: '401 days',
   },
   'area form': {
     steps: [tapControls('Body Map', 'Left heel', 'Log new area', 'Mild')],

@@ -77,7 +77,10 @@ export const HISTORY_STATES: ScreenStates = {
     steps: [openSummary, tapControls('90 days')],
     expectedText: '11 Oct – 8 Jan',
   },
-  'summary while loading': { steps: [delayReads, openSummary], expectedText: '90 days' },
+  'summary while loading': {
+    steps: [delayReads, openSummary, (page) => page.getByRole('progressbar').waitFor()],
+    expectedText: '90 days',
+  },
   'summary that is incomplete': {
     scenario: 'unreadable-history',
     steps: [openSummary],

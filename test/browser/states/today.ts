@@ -2,7 +2,7 @@ import { advanceClock, fillField, tapControls } from '../helpers/steps';
 import type { ScreenStates } from './screenState';
 
 const openLiftNote = tapControls('Lift done', 'Add note');
-const stayUp = tapControls("I'm still up", '1 hour');
+const overrideQuietHours = tapControls("I'm still up", '1 hour');
 
 export const TODAY_STATES: ScreenStates = {
   today: { expectedText: 'Next lift in' },
@@ -29,7 +29,7 @@ export const TODAY_STATES: ScreenStates = {
   },
   'today while still up': {
     scenario: 'quiet-hours',
-    steps: [stayUp],
+    steps: [overrideQuietHours],
     expectedText: 'Still up until 06:40',
   },
   'banner for denied permission': { scenario: 'permission-denied', expectedText: 'Open settings' },
@@ -65,9 +65,14 @@ export const TODAY_STATES: ScreenStates = {
     steps: [tapControls("I'm still up")],
     expectedText: 'Keep reminders going from now',
   },
+  'still-up sheet with an option that is too short': {
+    scenario: 'long-content',
+    steps: [advanceClock(720), tapControls("I'm still up")],
+    expectedText: 'too short for a reminder',
+  },
   'still-up sheet while still up': {
     scenario: 'quiet-hours',
-    steps: [stayUp, tapControls('Still up until 06:40')],
+    steps: [overrideQuietHours, tapControls('Still up until 06:40')],
     expectedText: 'Cancel staying up',
   },
   'lift note sheet': { steps: [openLiftNote], expectedText: '0 of 280' },
