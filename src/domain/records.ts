@@ -31,7 +31,6 @@ export const POINT_IDS = [
   'toes-left',
 ] as const;
 
-const idSchema = z.string().min(1);
 const dateTimeSchema = z.iso.datetime();
 const dayKeySchema = z.iso.date();
 const timeOfDaySchema = z.iso.time({ precision: -1 });
@@ -61,7 +60,7 @@ export const settingsSchema = z.object({
 });
 
 export const liftEventSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   at: dateTimeSchema,
   note: z.string().nullable(),
   wasOverdue: z.boolean(),
@@ -72,7 +71,7 @@ export const liftEventSchema = z.object({
 export const skinCheckSchema = liftEventSchema.pick({ id: true, at: true, dayKey: true });
 
 export const skinAreaSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   pointId: pointIdSchema,
   severity: severitySchema,
   status: z.enum(['active', 'resolved']),
@@ -83,8 +82,8 @@ export const skinAreaSchema = z.object({
 });
 
 export const areaNoteSchema = z.object({
-  id: idSchema,
-  areaId: idSchema,
+  id: z.string(),
+  areaId: z.string(),
   at: dateTimeSchema,
   text: z.string(),
   severityChange: z.object({ from: severitySchema, to: severitySchema }).nullable(),

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import type { LiftEvent, SkinCheck } from '../../domain/records';
 import { addDaysToDayKey, DAY_MS, getDayKey, parseDayKey, toIsoString } from '../../domain/time';
 
@@ -30,13 +28,17 @@ export function getUtcDay(instant: number): string {
   return toIsoString(instant).slice(0, 10);
 }
 
+function isUtcDay(text: string): boolean {
+  return text.length === 'YYYY-MM-DD'.length && !Number.isNaN(Date.parse(text));
+}
+
 /** Returns the UTC days of the partitions of `collection` among `keys`, newest first. */
 export function listUtcDays(keys: readonly string[], collection: Collection): string[] {
   const prefix = getPartitionKey(collection, '');
   return keys
     .filter((key) => key.startsWith(prefix))
     .map((key) => key.slice(prefix.length))
-    .filter((utcDay) => z.regexes.date.test(utcDay))
+    .filter(isUtcDay)
     .sort()
     .reverse();
 }
