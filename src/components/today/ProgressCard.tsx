@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   },
   totals: { alignItems: 'baseline' },
   countLine: { lineHeight: 34 },
-  bar: { height: 10, borderRadius: RADIUS.full },
+  bar: { height: 10, overflow: 'hidden', borderRadius: RADIUS.full },
   lastLift: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
