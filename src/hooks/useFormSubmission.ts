@@ -7,7 +7,6 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { useServices } from '../context/ServicesContext';
 import type { AppThunk } from '../state/store';
 import { useSave } from './useSave';
 
@@ -24,7 +23,6 @@ export function useFormSubmission<Input extends FieldValues, Output>({
   createSaveThunk,
   exitAction = CommonActions.goBack(),
 }: FormSubmissionOptions<Input, Output>) {
-  const { accessibility } = useServices();
   const navigation = useNavigation();
   const save = useSave();
   const isSaveStarted = useRef(false);
@@ -34,10 +32,7 @@ export function useFormSubmission<Input extends FieldValues, Output>({
   usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
 
   // The exit waits for the render that turns `usePreventRemove` off.
-  const exitForm = useEffectEvent(() => {
-    accessibility.announce('Saved');
-    navigation.dispatch(exitAction);
-  });
+  const exitForm = useEffectEvent(() => navigation.dispatch(exitAction));
   useEffect(() => {
     if (isSaved) exitForm();
   }, [isSaved]);
@@ -45,7 +40,7 @@ export function useFormSubmission<Input extends FieldValues, Output>({
   async function saveValues(values: Output) {
     if (isSaveStarted.current) return;
     isSaveStarted.current = true;
-    const result = await save(createSaveThunk(values));
+    const result = await save(createSaveThunk(values), 'Saved');
     isSaveStarted.current = result.isSaved;
     setIsSaved(result.isSaved);
   }

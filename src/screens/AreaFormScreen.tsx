@@ -3,9 +3,9 @@ import { StackActions } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { Form } from '../components/forms/Form';
+import { NoteField } from '../components/forms/NoteField';
 import { OpenedOnField } from '../components/forms/OpenedOnField';
 import { SeverityField } from '../components/forms/SeverityField';
-import { TextField } from '../components/forms/TextField';
 import { getPointName } from '../data/pressurePoints';
 import { createAreaFormSchema, MAX_AREA_NOTE_LENGTH } from '../domain/forms';
 import { useTodayKey } from '../hooks/useClockSelector';
@@ -29,13 +29,7 @@ export function AreaFormScreen({ route }: RootScreenProps<'AreaForm'>) {
     >
       <SeverityField label="How does it look?" />
       <OpenedOnField latestDayKey={todayKey} />
-      <TextField
-        multiline
-        fillsHeight
-        name="note"
-        label="Note (optional)"
-        characterLimit={MAX_AREA_NOTE_LENGTH}
-      />
+      <NoteField fillsHeight isOptional characterLimit={MAX_AREA_NOTE_LENGTH} />
     </Form>
   );
 }

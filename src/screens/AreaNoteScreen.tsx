@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Form } from '../components/forms/Form';
-import { TextField } from '../components/forms/TextField';
+import { NoteField } from '../components/forms/NoteField';
 import { areaNoteFormSchema, MAX_AREA_NOTE_LENGTH } from '../domain/forms';
 import type { RootScreenProps } from '../navigation/types';
 import { addAreaNote } from '../state/slices/areasThunks';
@@ -20,13 +20,7 @@ export function AreaNoteScreen({ route }: RootScreenProps<'AreaNote'>) {
       form={form}
       createSaveThunk={({ note }) => addAreaNote(route.params.areaId, note)}
     >
-      <TextField
-        multiline
-        autoFocus
-        name="note"
-        label="Note"
-        characterLimit={MAX_AREA_NOTE_LENGTH}
-      />
+      <NoteField autoFocus characterLimit={MAX_AREA_NOTE_LENGTH} />
     </Form>
   );
 }

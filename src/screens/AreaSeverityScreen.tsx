@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Form } from '../components/forms/Form';
+import { NoteField } from '../components/forms/NoteField';
 import { SeverityField } from '../components/forms/SeverityField';
-import { TextField } from '../components/forms/TextField';
 import { createSeverityFormSchema, MAX_AREA_NOTE_LENGTH } from '../domain/forms';
 import { useAreaRecord } from '../hooks/useAreaRecord';
 import type { RootScreenProps } from '../navigation/types';
@@ -23,13 +23,7 @@ export function AreaSeverityScreen({ route }: RootScreenProps<'AreaSeverity'>) {
       createSaveThunk={({ severity, note }) => changeAreaSeverity(area.id, severity, note)}
     >
       <SeverityField label="How does it look now?" />
-      <TextField
-        multiline
-        fillsHeight
-        name="note"
-        label="Note (optional)"
-        characterLimit={MAX_AREA_NOTE_LENGTH}
-      />
+      <NoteField fillsHeight isOptional characterLimit={MAX_AREA_NOTE_LENGTH} />
     </Form>
   );
 }

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { Form } from '../components/forms/Form';
 import { LiftTimeFields } from '../components/forms/LiftTimeFields';
-import { TextField } from '../components/forms/TextField';
+import { NoteField } from '../components/forms/NoteField';
 import { useServices } from '../context/ServicesContext';
 import { createBackdatedLiftFormSchema, MAX_LIFT_NOTE_LENGTH } from '../domain/forms';
 import { getDayKey, getTimeOfDay } from '../domain/time';
@@ -20,12 +20,7 @@ export function BackdatedLiftScreen() {
   return (
     <Form title="Add an earlier lift" form={form} createSaveThunk={logBackdatedLift}>
       <LiftTimeFields />
-      <TextField
-        multiline
-        name="note"
-        label="Note (optional)"
-        characterLimit={MAX_LIFT_NOTE_LENGTH}
-      />
+      <NoteField isOptional characterLimit={MAX_LIFT_NOTE_LENGTH} />
     </Form>
   );
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { Form } from '../components/forms/Form';
-import { TextField } from '../components/forms/TextField';
+import { NoteField } from '../components/forms/NoteField';
 import { liftNoteFormSchema, MAX_LIFT_NOTE_LENGTH } from '../domain/forms';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 import type { RootScreenProps } from '../navigation/types';
@@ -23,13 +23,7 @@ export function LiftNoteScreen({ route }: RootScreenProps<'LiftNote'>) {
       form={form}
       createSaveThunk={({ note }) => updateLiftNote(lift, note)}
     >
-      <TextField
-        multiline
-        autoFocus
-        name="note"
-        label="Note"
-        characterLimit={MAX_LIFT_NOTE_LENGTH}
-      />
+      <NoteField autoFocus characterLimit={MAX_LIFT_NOTE_LENGTH} />
     </Form>
   );
 }

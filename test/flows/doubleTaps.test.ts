@@ -4,11 +4,11 @@ import { createAreaHistory } from '../../dev/scenarios/records';
 import { advanceClock, getInstant, setClock } from '../helpers/appClock';
 import { renderApp } from '../helpers/renderApp';
 import { getRingText, isControlSelected } from '../helpers/screenQueries';
-import { openAreaDetail, openTab, pressButton, tapInPlace } from '../helpers/userActions';
+import { openAreaDetail, openTab, pressButton, tapAtFixedPosition } from '../helpers/userActions';
 
 async function doubleTap(firstName, secondName = firstName, role = 'button') {
-  await tapInPlace(role, firstName);
-  await tapInPlace(role, secondName);
+  await tapAtFixedPosition(role, firstName);
+  await tapAtFixedPosition(role, secondName);
 }
 
 beforeEach(() =>
@@ -64,8 +64,8 @@ it('steps the goal twice', async () => {
 });
 
 it('accepts a tap at the same position after 600 ms', async () => {
-  await tapInPlace('button', 'Hold 1 min');
+  await tapAtFixedPosition('button', 'Hold 1 min');
   await advanceClock(600);
-  await tapInPlace('button', 'Cancel');
+  await tapAtFixedPosition('button', 'Cancel');
   expect(getRingText('Next lift in')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export const toggleSwitch = (name) => pressControl('switch', name);
 export const openTab = (name) => pressControl('tab', name);
 
 /** Taps with touch coordinates, always at the same position, as the two taps of a double tap do. */
-export async function tapInPlace(role, name) {
+export async function tapAtFixedPosition(role, name) {
   const control = getControl(role, name);
   const event = { nativeEvent: { timestamp: performance.now(), pageX: 200, pageY: 600 } };
   await act(async () =>

@@ -10,7 +10,7 @@ import { SplitRow } from '../common/SplitRow';
 import { ThemedText } from '../common/ThemedText';
 import { FieldError } from './FieldError';
 
-interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   name: string;
   label: string;
   /** Shown in the character count. Longer text is kept, so that dictation is never cut off. */
